@@ -1,0 +1,96 @@
+// Package auth manages accounts, sessions and their tokens.
+package auth
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+	"golang.org/x/crypto/bcrypt"
+	"gorm.io/gorm"
+
+	"ankura/server/internal/problem"
+)
+
+// Service implements the account and session operations.
+type Service struct {
+	DB             *gorm.DB
+	Secret         []byte
+	AccessTokenTTL time.Duration
+	PasswordCost   int
+	Now            func() time.Time
+}
+
+type account struct {
+	ID           string
+	Email        string
+	PasswordHash []byte
+	CreatedAt    time.Time
+}
+
+var errInvalidCredentials = problem.New(problem.InvalidCredentials, "email or password is incorrect")
+
+// Register creates an account with its farm and starts a session.
+func (s *Service) Register(ctx context.Context, email, password string) (Tokens, error) {
+	email, err := parseEmail(email)
+	if err != nil {
+		return Tokens{}, err
+	}
+	passwordHash, err := s.hashPassword(password)
+	if err != nil {
+		return Tokens{}, err
+	}
+	created := account{ID: uuid.NewString(), Email: email, PasswordHash: passwordHash, CreatedAt: s.Now()}
+
+	var tokens Tokens
+	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Create(&created).Error; err != nil {
+			return err
+		}
+		if err := tx.Exec("INSERT INTO farms (id, account_id) VALUES (?, ?)", uuid.NewString(), created.ID).Error; err != nil {
+			return err
+		}
+		tokens, err = s.createSession(tx, created)
+		return err
+	})
+	if errors.Is(err, gorm.ErrDuplicatedKey) {
+		return Tokens{}, problem.New(problem.EmailTaken, "email is already used")
+	}
+	return tokens, err
+}
+
+// Login starts a session for an existing account.
+func (s *Service) Login(ctx context.Context, email, password string) (Tokens, error) {
+	verified, err := s.verifyCredentials(ctx, email, password)
+	if err != nil {
+		return Tokens{}, err
+	}
+	var tokens Tokens
+	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		tokens, err = s.createSession(tx, verified)
+		return err
+	})
+	return tokens, err
+}
+
+func (s *Service) verifyCredentials(ctx context.Context, email, password string) (account, error) {
+	email, err := parseEmail(email)
+	if err != nil {
+		return account{}, errInvalidCredentials
+	}
+	var stored account
+	err = s.DB.WithContext(ctx).Take(&stored, "email = ?", email).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		// Hashing takes as long as comparing, so the response time does not reveal unknown emails.
+		_, _ = bcrypt.GenerateFromPassword([]byte(password), s.PasswordCost)
+		return account{}, errInvalidCredentials
+	}
+	if err != nil {
+		return account{}, err
+	}
+	if !matchesPassword(stored.PasswordHash, password) {
+		return account{}, errInvalidCredentials
+	}
+	return stored, nil
+}

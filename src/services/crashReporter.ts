@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  reportError(error: unknown): void;
+  setAccountId(accountId: string | null): void;
+}

@@ -1,0 +1,5 @@
+export type AnalyticsRoutes = {
+  Analytics: undefined;
+};
+
+export type AnalyticsErrorCode = never;

@@ -1,0 +1,3 @@
+export type AuditsRoutes = Record<never, never>;
+
+export type AuditsErrorCode = never;

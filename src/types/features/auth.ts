@@ -1,0 +1,7 @@
+export type AuthRoutes = {
+  SignIn: undefined;
+  Register: undefined;
+};
+
+export type AuthErrorCode =
+  'auth.errors.emailTaken' | 'auth.errors.wrongCredentials' | 'auth.errors.offline';

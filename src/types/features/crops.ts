@@ -1,0 +1,8 @@
+export type CropsRoutes = {
+  Crops: undefined;
+  Crop: { cropId: string };
+  CropCatalog: undefined;
+  CropForm: { cropId?: string } | undefined;
+};
+
+export type CropsErrorCode = never;

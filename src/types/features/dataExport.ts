@@ -1,0 +1,3 @@
+export type DataExportRoutes = Record<never, never>;
+
+export type DataExportErrorCode = never;

@@ -1,0 +1,6 @@
+export type ExpensesRoutes = {
+  Expenses: undefined;
+  ExpenseForm: { expenseId?: string; batchId?: string; tunnelId?: string } | undefined;
+};
+
+export type ExpensesErrorCode = never;

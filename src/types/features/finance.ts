@@ -1,0 +1,3 @@
+export type FinanceRoutes = Record<never, never>;
+
+export type FinanceErrorCode = never;

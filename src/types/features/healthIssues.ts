@@ -1,0 +1,6 @@
+export type HealthIssuesRoutes = {
+  HealthIssues: undefined;
+  HealthIssueForm: { plantIds: string[] } | { reportId: string };
+};
+
+export type HealthIssuesErrorCode = never;

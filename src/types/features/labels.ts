@@ -1,0 +1,6 @@
+export type LabelsRoutes = {
+  Scan: undefined;
+  Labels: { tunnelId: string; bagIds?: string[] };
+};
+
+export type LabelsErrorCode = never;

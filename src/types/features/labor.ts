@@ -1,0 +1,3 @@
+export type LaborRoutes = Record<never, never>;
+
+export type LaborErrorCode = never;

@@ -1,0 +1,3 @@
+export type NurseryRoutes = Record<never, never>;
+
+export type NurseryErrorCode = never;

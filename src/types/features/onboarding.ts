@@ -1,0 +1,5 @@
+export type OnboardingRoutes = {
+  Onboarding: undefined;
+};
+
+export type OnboardingErrorCode = never;

@@ -1,0 +1,6 @@
+export type PlantsRoutes = {
+  Plant: { plantId: string };
+  MeasurementForm: { plantId?: string; measurementId?: string } | undefined;
+};
+
+export type PlantsErrorCode = never;

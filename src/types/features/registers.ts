@@ -1,0 +1,3 @@
+export type RegistersRoutes = Record<never, never>;
+
+export type RegistersErrorCode = never;

@@ -1,0 +1,3 @@
+export type RemindersRoutes = Record<never, never>;
+
+export type RemindersErrorCode = never;

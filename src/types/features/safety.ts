@@ -1,0 +1,3 @@
+export type SafetyRoutes = Record<never, never>;
+
+export type SafetyErrorCode = never;

@@ -1,0 +1,6 @@
+export type SalesRoutes = {
+  Sales: undefined;
+  Buyer: { buyerId: string };
+};
+
+export type SalesErrorCode = never;

@@ -1,0 +1,5 @@
+export type SearchRoutes = {
+  Search: undefined;
+};
+
+export type SearchErrorCode = never;

@@ -1,0 +1,3 @@
+export type SeasonsRoutes = Record<never, never>;
+
+export type SeasonsErrorCode = never;

@@ -1,0 +1,6 @@
+export type SettingsRoutes = {
+  Settings: undefined;
+  FarmForm: undefined;
+};
+
+export type SettingsErrorCode = never;

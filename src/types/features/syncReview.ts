@@ -1,0 +1,5 @@
+export type SyncReviewRoutes = {
+  SyncStatus: undefined;
+};
+
+export type SyncReviewErrorCode = never;

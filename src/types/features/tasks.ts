@@ -1,0 +1,9 @@
+import type { Target } from '../records';
+
+export type TasksRoutes = {
+  TaskForm:
+    | { taskId?: string; target?: Target; dueDate?: string; title?: string; note?: string }
+    | undefined;
+};
+
+export type TasksErrorCode = never;

@@ -1,0 +1,6 @@
+export type TraceabilityRoutes = {
+  Trace: { pickingId: string };
+  LotTrace: { lotId: string };
+};
+
+export type TraceabilityErrorCode = never;

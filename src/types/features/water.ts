@@ -1,0 +1,6 @@
+export type WaterRoutes = {
+  Water: undefined;
+  IrrigationForm: { irrigationLogId?: string; tunnelId?: string } | undefined;
+};
+
+export type WaterErrorCode = never;

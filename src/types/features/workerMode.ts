@@ -1,0 +1,3 @@
+export type WorkerModeRoutes = Record<never, never>;
+
+export type WorkerModeErrorCode = never;

@@ -1,0 +1,4 @@
+export * from './CropPicture';
+export * from './PlantDrawing';
+export * from './SceneDrawing';
+export * from './TunnelScene';

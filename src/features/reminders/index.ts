@@ -1,0 +1,3 @@
+import type { Feature } from '@/components/extensions';
+
+export const remindersFeature: Feature = {};

@@ -1,0 +1,3 @@
+import type { DemoFarm } from './farm';
+
+export const seedAudits: (demo: DemoFarm) => Promise<void> = async () => {};

@@ -1,0 +1,3 @@
+import type { DemoFarm } from './farm';
+
+export const seedInputs: (demo: DemoFarm) => Promise<void> = async () => {};

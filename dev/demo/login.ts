@@ -1,0 +1,1 @@
+export const DEMO_CREDENTIALS = { email: 'demo@ankura.example', password: 'grow-bags-2027' };

@@ -1,0 +1,3 @@
+import type { DemoFarm } from './farm';
+
+export const seedMoney: (demo: DemoFarm) => Promise<void> = async () => {};

@@ -1,0 +1,3 @@
+import type { DemoFarm } from './farm';
+
+export const seedObservations: (demo: DemoFarm) => Promise<void> = async () => {};

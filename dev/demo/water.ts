@@ -1,0 +1,3 @@
+import type { DemoFarm } from './farm';
+
+export const seedWater: (demo: DemoFarm) => Promise<void> = async () => {};

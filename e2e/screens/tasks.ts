@@ -1,0 +1,3 @@
+import type { ScreenCase } from '../support/screenCase';
+
+export const tasksScreens: ScreenCase[] = [];

@@ -3,4 +3,4 @@ export type ExpensesRoutes = {
   ExpenseForm: { expenseId?: string; batchId?: string; tunnelId?: string } | undefined;
 };
 
-export type ExpensesErrorCode = never;
+export type ExpensesErrorCode = 'expenses.errors.invalidAmount';

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { BatchStatus, Health, PlantHistory, Stage } from '@/types/records';
@@ -66,6 +67,12 @@ export const plants = sqliteTable(
       table.stage,
       table.health,
     ),
+    index('living_plants_by_tunnel_and_bag')
+      .on(table.tunnelId, table.bagId)
+      .where(sql`deleted = 0 and ended_on is null`),
+    index('plants_by_seedling')
+      .on(table.seedlingId, table.deleted)
+      .where(sql`seedling_id is not null`),
   ],
 );
 export type Plant = typeof plants.$inferSelect;

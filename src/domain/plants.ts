@@ -29,9 +29,17 @@ export interface PlantState {
 export type PlantAction =
   { type: 'advanceStage' | 'revertStage' | 'complete' } | { type: 'setHealth'; health: Health };
 
+export const SKIP_REASONS = [
+  'dead',
+  'completed',
+  'firstStage',
+  'unchanged',
+  'batchCompleted',
+  'bagUnavailable',
+] as const;
+
 /** Why an action left a plant as it was. */
-export type SkipReason =
-  'dead' | 'completed' | 'firstStage' | 'unchanged' | 'batchCompleted' | 'bagUnavailable';
+export type SkipReason = (typeof SKIP_REASONS)[number];
 
 export function getNextStage(stage: Stage): Stage | undefined {
   return STAGES[STAGES.indexOf(stage) + 1];

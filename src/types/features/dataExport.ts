@@ -1,3 +1,3 @@
-export type DataExportRoutes = Record<never, never>;
+export type DataExportRoutes = { DataExport: undefined };
 
 export type DataExportErrorCode = never;

@@ -1,10 +1,13 @@
-import { and, eq } from 'drizzle-orm';
+import { and, isNotNull } from 'drizzle-orm';
 
+import { groupBy } from '@/domain/collections';
+import { buildTriggeredTask } from '@/domain/tasks';
 import type { Stage } from '@/types/records';
 
-import { tasks } from '../schema';
+import { taskRules, tasks } from '../schema';
 import { isInList, isNotDeleted } from '../sql';
 import type { Transaction } from '../types';
+import { cancelOpenTasks, createDerivedTasks } from './generatedTasks';
 
 export interface StageEntry {
   id: string;
@@ -20,17 +23,42 @@ export interface PlantEvents {
   endedIds: readonly string[];
 }
 
+/** Lists the ids of the targets whose rules cover a plant. */
+function listTargetIds({ id, batchId, tunnelId }: StageEntry): string[] {
+  return tunnelId ? [id, batchId, tunnelId] : [id, batchId];
+}
+
+async function createStageTasks(
+  transaction: Transaction,
+  entries: readonly StageEntry[],
+): Promise<void> {
+  const targetIds = [...new Set(entries.flatMap(listTargetIds))];
+  const rules = await transaction.db
+    .select()
+    .from(taskRules)
+    .where(
+      and(
+        isInList(taskRules.targetId, targetIds),
+        isNotNull(taskRules.triggerStage),
+        isNotDeleted(taskRules),
+      ),
+    );
+  const rulesByTarget = groupBy(rules, (rule) => rule.targetId);
+  const stageTasks = entries.flatMap((entry) => {
+    const target = { targetType: 'plant', targetId: entry.id, batchId: entry.batchId } as const;
+    return listTargetIds(entry)
+      .flatMap((targetId) => rulesByTarget.get(targetId) ?? [])
+      .filter((rule) => rule.triggerStage === entry.stage)
+      .map((rule) => buildTriggeredTask(rule, target, transaction.today));
+  });
+  await createDerivedTasks(transaction, stageTasks);
+}
+
 /** Updates tasks for changes to plants, in the same transaction. */
 export async function applyPlantEffects(
   transaction: Transaction,
-  { endedIds }: PlantEvents,
+  { enteredStage, endedIds }: PlantEvents,
 ): Promise<void> {
-  const openTasks = await transaction.db
-    .select({ id: tasks.id })
-    .from(tasks)
-    .where(and(isInList(tasks.targetId, endedIds), eq(tasks.status, 'open'), isNotDeleted(tasks)));
-  await transaction.updateMany(
-    'task',
-    openTasks.map(({ id }) => ({ id, status: 'skipped', doneAt: transaction.now })),
-  );
+  await createStageTasks(transaction, enteredStage);
+  await cancelOpenTasks(transaction, isInList(tasks.targetId, endedIds));
 }

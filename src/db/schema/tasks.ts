@@ -39,10 +39,18 @@ export const tasks = sqliteTable(
     doneNote: text('done_note'),
   },
   (table) => [
-    index('tasks_by_status').on(table.status, table.dueDate),
-    index('tasks_by_due_date').on(table.dueDate),
-    index('tasks_by_target').on(table.targetId),
-    index('tasks_by_series').on(table.seriesId),
+    index('tasks_by_status').on(
+      table.status,
+      table.deleted,
+      table.dueDate,
+      table.ruleId,
+      table.batchId,
+      table.repeat,
+    ),
+    index('tasks_by_due_date').on(table.dueDate, table.type),
+    index('tasks_by_target').on(table.targetId, table.status, table.deleted),
+    index('tasks_by_batch').on(table.batchId, table.status, table.deleted),
+    index('tasks_by_series').on(table.seriesId, table.status, table.deleted),
     index('tasks_by_done_at').on(table.doneAt),
   ],
 );

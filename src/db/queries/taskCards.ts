@@ -1,0 +1,91 @@
+import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+
+import { indexById } from '@/domain/collections';
+import type { TaskData, Trigger } from '@/domain/tasks';
+
+import { tasks } from '../schema';
+import { isNotDeleted } from '../sql';
+import type { Db } from '../types';
+import { listRecordsByIds } from './records';
+import { attachLocations, type Located } from './taskLocations';
+
+const NO_LIMIT = Number.MAX_SAFE_INTEGER;
+
+/** One task, or one of the `taskCount` plant tasks that share a rule, batch, day and status. */
+export interface TaskGroup extends TaskData {
+  taskCount: number;
+  /** Set on a later date that is not stored, to what will create its task. */
+  projectedFrom?: 'series' | 'rule';
+}
+
+/** A group as a screen shows it. The target of several plant tasks is their batch. */
+export interface TaskCard extends Located<TaskGroup> {
+  trigger: Trigger | null;
+}
+
+export type TaskGroupKey = Pick<TaskData, 'ruleId' | 'batchId' | 'dueDate' | 'status'>;
+
+export const isOpenTask = sql`(${tasks.status} = 'open' and ${isNotDeleted(tasks)})`;
+
+/** Null for a plant task of a rule, so that only those tasks are grouped. */
+const ungroupedId = sql`iif(${tasks.ruleId} is null or ${tasks.batchId} is null, ${tasks}.rowid, null)`;
+
+function selectGroups(condition: SQL | undefined): SQL {
+  return sql`(
+    select min(${tasks}.rowid) as first_rowid, count(*) as task_count from ${tasks}
+    where ${and(isNotDeleted(tasks), condition)}
+    group by ${tasks.status}, ${tasks.dueDate}, ${tasks.ruleId}, ${tasks.batchId}, ${ungroupedId})`;
+}
+
+/** Groups the tasks that match `condition`: open ones first, then by due date and age. */
+export async function listTaskGroups(
+  db: Db,
+  condition: SQL | undefined,
+  limit = NO_LIMIT,
+): Promise<TaskGroup[]> {
+  const rows = await db
+    .select({ task: tasks, taskCount: sql<number>`task_count` })
+    .from(tasks)
+    .innerJoin(selectGroups(condition), sql`${tasks}.rowid = first_rowid`)
+    .orderBy(sql`${tasks.status} != 'open'`, tasks.dueDate, tasks.createdAt, sql`first_rowid`)
+    .limit(limit);
+  return rows.map(({ task, taskCount }) => ({ ...task, taskCount }));
+}
+
+export async function countTaskGroups(db: Db, condition: SQL | undefined): Promise<number> {
+  const [result] = await db.select({ groupCount: count() }).from(selectGroups(condition));
+  return result?.groupCount ?? 0;
+}
+
+export async function buildTaskCards(db: Db, groups: readonly TaskGroup[]): Promise<TaskCard[]> {
+  const ruleIds = groups.flatMap((group) => group.ruleId ?? []);
+  const rulesById = indexById(await listRecordsByIds(db, 'taskRule', ruleIds));
+  const cards = groups.map((group): Omit<TaskCard, 'location'> => {
+    const { taskCount, batchId, ruleId } = group;
+    return {
+      ...group,
+      ...(taskCount > 1 && batchId !== null && { targetType: 'batch', targetId: batchId }),
+      trigger: rulesById.get(ruleId ?? '') ?? null,
+    };
+  });
+  return attachLocations(db, cards);
+}
+
+export function isInTaskGroup({ ruleId, batchId, dueDate, status }: TaskGroupKey): SQL | undefined {
+  return and(
+    eq(tasks.status, status),
+    isNotDeleted(tasks),
+    eq(tasks.dueDate, dueDate),
+    sql`${tasks.ruleId} = ${ruleId} and ${tasks.batchId} = ${batchId}`,
+  );
+}
+
+export async function listGroupTaskIds(db: Db, key: TaskGroupKey): Promise<string[]> {
+  const rows = await db.select({ id: tasks.id }).from(tasks).where(isInTaskGroup(key));
+  return rows.map(({ id }) => id);
+}
+
+/** Lists the tasks on which an action on `card` works. */
+export async function listCardTaskIds(db: Db, card: TaskGroup): Promise<string[]> {
+  return card.taskCount > 1 ? listGroupTaskIds(db, card) : [card.id];
+}

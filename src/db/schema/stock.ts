@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type {
@@ -83,6 +84,17 @@ export const applications = sqliteTable(
     index('applications_by_target').on(table.targetId, table.appliedAt),
     index('applications_by_product').on(table.productId, table.appliedAt),
     index('applications_by_tank').on(table.tankId),
+    index('applications_by_irrigation_log').on(table.irrigationLogId, table.appliedAt),
+    // Most rows are fertigation without intervals, which these indexes leave out.
+    index('applications_by_rei_end')
+      .on(sql`unixepoch(applied_at) + rei_hours * 3600`)
+      .where(sql`deleted = 0 and rei_hours > 0`),
+    index('applications_by_phi_end')
+      .on(table.targetId, sql`unixepoch(applied_at) + phi_days * 86400`, table.appliedAt)
+      .where(sql`deleted = 0 and phi_days > 0`),
+    index('applications_with_plant_phi')
+      .on(table.targetType, table.targetId)
+      .where(sql`deleted = 0 and phi_days > 0 and target_type = 'plant'`),
   ],
 );
 export type Application = typeof applications.$inferSelect;

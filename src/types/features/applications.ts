@@ -7,4 +7,7 @@ export type ApplicationsRoutes = {
     { applicationId?: string; target?: Target; productType?: ProductType } | undefined;
 };
 
-export type ApplicationsErrorCode = never;
+export type ApplicationsErrorCode =
+  | 'applications.errors.stockShortage'
+  | 'applications.errors.intervalRequired'
+  | 'applications.errors.deleteReasonRequired';

@@ -1,3 +1,3 @@
 export type SafetyRoutes = Record<never, never>;
 
-export type SafetyErrorCode = never;
+export type SafetyErrorCode = 'safety.errors.needsOverride';

@@ -1,0 +1,50 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+import { batches, plants, tunnels } from '../schema';
+import { isNotDeleted } from '../sql';
+
+/** The columns or values that say where and when a product was applied. */
+export type ApplicationScope = Record<'targetType' | 'targetId' | 'appliedAt', SQLWrapper | string>;
+
+export function toLocalDate(instant: SQLWrapper | string): SQL {
+  return sql`date(${instant}, 'localtime')`;
+}
+
+/** The tunnel's code, the batch's name or the plant's code. Null until the target has synced. */
+export function selectTargetName({ targetType, targetId }: ApplicationScope): SQL<string | null> {
+  return sql`case ${targetType}
+    when 'tunnel' then (select ${tunnels.code} from ${tunnels} where ${tunnels.id} = ${targetId})
+    when 'batch' then (select ${batches.name} from ${batches} where ${batches.id} = ${targetId})
+    else (select ${plants.code} from ${plants} where ${plants.id} = ${targetId}) end`;
+}
+
+/** True for the target batch, a target plant's batch, and a batch in the target tunnel that day. */
+export function coversBatch(
+  { targetType, targetId, appliedAt }: ApplicationScope,
+  batchId: SQLWrapper | string,
+): SQL {
+  const date = toLocalDate(appliedAt);
+  return sql`case ${targetType}
+    when 'batch' then ${targetId} = ${batchId}
+    when 'plant' then exists (select 1 from ${plants}
+      where ${plants.id} = ${targetId} and ${plants.batchId} = ${batchId})
+    else exists (select 1 from ${plants} indexed by plants_by_batch
+      where ${plants.batchId} = ${batchId} and ${isNotDeleted(plants)}
+        and ${plants.tunnelId} = ${targetId} and ${plants.plantedOn} <= ${date}
+        and (${plants.endedOn} is null or ${plants.endedOn} >= ${date})) end`;
+}
+
+/** True for the target tunnel, and for each tunnel that has held the target since that day. */
+export function coversTunnel(
+  { targetType, targetId, appliedAt }: ApplicationScope,
+  tunnelId: SQLWrapper | string,
+): SQL {
+  return sql`case ${targetType}
+    when 'tunnel' then ${targetId} = ${tunnelId}
+    when 'plant' then exists (select 1 from ${plants}
+      where ${plants.id} = ${targetId} and ${plants.tunnelId} = ${tunnelId})
+    else exists (select 1 from ${plants} indexed by plants_by_batch
+      where ${plants.batchId} = ${targetId} and ${isNotDeleted(plants)}
+        and ${plants.tunnelId} = ${tunnelId}
+        and (${plants.endedOn} is null or ${plants.endedOn} >= ${toLocalDate(appliedAt)})) end`;
+}

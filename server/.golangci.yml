@@ -1,4 +1,6 @@
 version: '2'
+run:
+  build-tags: [services]
 linters:
   enable: [bodyclose, errorlint, gocritic, misspell, revive, unconvert, unparam]
   exclusions:

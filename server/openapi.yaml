@@ -131,6 +131,111 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/PullResponse' }
         default: { $ref: '#/components/responses/Problem' }
+  /sync/live:
+    get:
+      operationId: openLiveUpdates
+      summary: Open a WebSocket that announces new records.
+      description: >-
+        After each commit the server sends `{"cursor": "…"}`, which means only "pull". The access
+        token goes in the Authorization header, or as the second of the subprotocols `bearer, <token>`.
+      responses:
+        '101':
+          description: Success.
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Mail a reset code. The reply is the same for an unknown email.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordResetRequest' }
+      responses:
+        '202':
+          description: Success.
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/password-reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      summary: Set a password with a reset code, and end every session.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordResetConfirmation' }
+      responses:
+        '204':
+          description: Success.
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/password-change:
+    post:
+      operationId: changePassword
+      summary: Set a new password, and end every other session.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordChangeRequest' }
+      responses:
+        '204':
+          description: Success.
+        default: { $ref: '#/components/responses/Problem' }
+  /account:
+    delete:
+      operationId: deleteAccount
+      summary: Delete the account with its records and photos.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Credentials' }
+      responses:
+        '204':
+          description: Success.
+        default: { $ref: '#/components/responses/Problem' }
+  /media:
+    post:
+      operationId: uploadMedia
+      summary: Store a photo. Repeating an id keeps the first file.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [id, ownerType, ownerId, file]
+              properties:
+                id: { $ref: '#/components/schemas/Id' }
+                ownerType: { $ref: '#/components/schemas/RecordType' }
+                ownerId: { $ref: '#/components/schemas/Id' }
+                file:
+                  description: A JPEG or PNG image of at most 10 MiB and 40 megapixels.
+                  type: string
+                  format: binary
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MediaResponse' }
+        default: { $ref: '#/components/responses/Problem' }
+  /media/{id}:
+    get:
+      operationId: getMedia
+      summary: Download a photo of the farm.
+      parameters:
+        - { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: size, in: query, schema: { type: string, enum: [thumbnail] } }
+      responses:
+        '200':
+          description: Success.
+          content:
+            image/*:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -174,6 +279,30 @@ components:
         refreshToken: { type: string }
         accountId: { $ref: '#/components/schemas/Id' }
         farmId: { $ref: '#/components/schemas/Id' }
+    PasswordResetRequest:
+      type: object
+      required: [email, language]
+      properties:
+        email: { type: string }
+        language: { $ref: '#/components/schemas/Language' }
+    PasswordResetConfirmation:
+      type: object
+      required: [email, code, password]
+      properties:
+        email: { type: string }
+        code: { type: string, description: The 8 digits from the mail. }
+        password: { type: string }
+    PasswordChangeRequest:
+      type: object
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: { type: string }
+        newPassword: { type: string }
+    MediaResponse:
+      type: object
+      required: [remotePath]
+      properties:
+        remotePath: { type: string }
     RecordEnvelope:
       type: object
       required: [type, id, createdAt, updatedAt, deleted, data]

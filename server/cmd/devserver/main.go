@@ -1,9 +1,10 @@
 // Command devserver is the development entry point. It creates its database, has a default
-// secret and allows the origin of the browser preview.
+// secret, needs no Redis or mail server, and allows the origin of the browser preview.
 package main
 
 import (
 	"context"
+	"crypto/rand"
 	"errors"
 	"flag"
 	"fmt"
@@ -13,6 +14,7 @@ import (
 	"net/url"
 	"os"
 	"os/signal"
+	"path/filepath"
 	"strings"
 	"syscall"
 	"time"
@@ -25,6 +27,7 @@ import (
 	"ankura/server/internal/app"
 	"ankura/server/internal/config"
 	"ankura/server/internal/database/provision"
+	"ankura/server/internal/standin"
 )
 
 func main() {
@@ -53,7 +56,10 @@ func runServer(isTemporary bool) (err error) {
 		if settings.DatabaseURL, err = provision.CreateTemporary(ctx, settings.DatabaseURL); err != nil {
 			return err
 		}
-		defer func() { err = errors.Join(err, provision.Drop(context.Background(), settings.DatabaseURL)) }()
+		settings.MediaDirectory = filepath.Join(os.TempDir(), "ankura-media-"+rand.Text())
+		defer func() {
+			err = errors.Join(err, provision.Drop(context.Background(), settings.DatabaseURL), os.RemoveAll(settings.MediaDirectory))
+		}()
 	} else if err := provision.CreateIfMissing(ctx, settings.DatabaseURL); err != nil {
 		return err
 	}
@@ -68,6 +74,8 @@ func runServer(isTemporary bool) (err error) {
 		Logger:       logger,
 		Now:          time.Now,
 		PasswordCost: bcrypt.DefaultCost,
+		Queue:        standin.NewQueue(),
+		Mailer:       standin.ConsoleMailer{},
 		Middleware:   []gin.HandlerFunc{allowPreviewOrigin()},
 	})
 }

@@ -2,8 +2,10 @@ package api
 
 import (
 	"errors"
+	"math"
 	"net/http"
 	"os"
+	"strconv"
 
 	"github.com/gin-gonic/gin"
 
@@ -21,6 +23,10 @@ var statusByCode = map[problem.Code]int{
 	problem.RequestTimeout:     http.StatusRequestTimeout,
 	problem.EmailTaken:         http.StatusConflict,
 	problem.TooLarge:           http.StatusRequestEntityTooLarge,
+	problem.InvalidCode:        http.StatusBadRequest,
+	problem.QuotaExceeded:      http.StatusRequestEntityTooLarge,
+	problem.UnsupportedMedia:   http.StatusUnsupportedMediaType,
+	problem.RateLimited:        http.StatusTooManyRequests,
 	problem.Internal:           http.StatusInternalServerError,
 	problem.Unavailable:        http.StatusServiceUnavailable,
 }
@@ -31,6 +37,9 @@ func writeError(c *gin.Context, err error) {
 	if !errors.As(err, &known) {
 		_ = c.Error(err)
 		known = problem.New(problem.Internal, "the request failed on the server")
+	}
+	if known.RetryAfter > 0 {
+		c.Header("Retry-After", strconv.Itoa(int(math.Ceil(known.RetryAfter.Seconds()))))
 	}
 	status := statusByCode[known.Code]
 	c.Header("Content-Type", "application/problem+json")

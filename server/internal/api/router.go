@@ -12,12 +12,17 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"ankura/server/internal/problem"
+	"ankura/server/internal/realtime"
 )
 
 // Handlers implements the generated ServerInterface.
 type Handlers struct {
 	Auth         Authenticator
 	Records      Synchronizer
+	Accounts     AccountManager
+	Photos       PhotoStore
+	Jobs         JobScheduler
+	Hub          *realtime.Hub
 	PingDatabase func(context.Context) error
 }
 

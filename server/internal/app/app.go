@@ -3,22 +3,28 @@ package app
 
 import (
 	"context"
+	"fmt"
 	"log/slog"
 	"net"
-	"net/http"
+	"os"
+	"slices"
 	"time"
 
 	"github.com/gin-gonic/gin"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"ankura/server/internal/api"
 	"ankura/server/internal/auth"
 	"ankura/server/internal/config"
 	"ankura/server/internal/database"
+	"ankura/server/internal/jobs"
+	"ankura/server/internal/mail"
+	"ankura/server/internal/media"
+	"ankura/server/internal/ratelimit"
+	"ankura/server/internal/realtime"
 	"ankura/server/internal/records"
 )
-
-const shutdownTimeout = 20 * time.Second
 
 // Options holds what an entry point hands to the server.
 type Options struct {
@@ -26,11 +32,16 @@ type Options struct {
 	Logger       *slog.Logger
 	Now          func() time.Time
 	PasswordCost int
+	Queue        jobs.Queue
+	Mailer       mail.Mailer
 	Middleware   []gin.HandlerFunc
 }
 
 // Run migrates the database and serves on listener until ctx ends, then finishes open requests.
 func Run(ctx context.Context, listener net.Listener, options Options) error {
+	if err := os.MkdirAll(options.Config.MediaDirectory, 0o750); err != nil {
+		return fmt.Errorf("create MEDIA_DIR: %w", err)
+	}
 	db, err := database.Open(options.Config.DatabaseURL)
 	if err != nil {
 		return err
@@ -39,47 +50,61 @@ func Run(ctx context.Context, listener net.Listener, options Options) error {
 	if err := database.Migrate(ctx, db); err != nil {
 		return err
 	}
-	handler, err := buildHandler(db, options)
+
+	group, ctx := errgroup.WithContext(ctx)
+	router, jobService, err := buildServices(ctx, db, options)
 	if err != nil {
 		return err
 	}
-	server := &http.Server{
-		Handler:           handler,
-		ReadHeaderTimeout: 10 * time.Second,
-		ReadTimeout:       2 * time.Minute,
-		WriteTimeout:      3 * time.Minute,
-		IdleTimeout:       2 * time.Minute,
-		MaxHeaderBytes:    16 << 10,
-	}
-	serveErrors := make(chan error, 1)
-	go func() { serveErrors <- server.Serve(listener) }()
 	options.Logger.Info("listening", "address", listener.Addr().String())
-
-	select {
-	case err := <-serveErrors:
-		return err
-	case <-ctx.Done():
-		shutdownContext, cancel := context.WithTimeout(context.Background(), shutdownTimeout)
-		defer cancel()
-		return server.Shutdown(shutdownContext)
-	}
+	group.Go(func() error { return serveHTTP(ctx, listener, router) })
+	group.Go(func() error { return jobService.Run(ctx) })
+	return group.Wait()
 }
 
-func buildHandler(db *gorm.DB, options Options) (http.Handler, error) {
+func buildServices(ctx context.Context, db *gorm.DB, options Options) (*gin.Engine, *jobs.Service, error) {
+	settings := options.Config
 	validator, err := records.NewValidator()
 	if err != nil {
-		return nil, err
+		return nil, nil, err
+	}
+	hub, err := realtime.StartHub(ctx, settings.DatabaseURL, options.Logger)
+	if err != nil {
+		return nil, nil, err
+	}
+	limiter := &ratelimit.Limiter{DB: db, Now: options.Now}
+	authService := &auth.Service{
+		DB:             db,
+		Limiter:        limiter,
+		Secret:         []byte(settings.JWTSecret),
+		AccessTokenTTL: settings.AccessTokenTTL,
+		PasswordCost:   options.PasswordCost,
+		Now:            options.Now,
+	}
+	mediaService := &media.Service{
+		DB:         db,
+		Directory:  settings.MediaDirectory,
+		QuotaBytes: settings.MediaQuotaBytes,
+		Retention:  settings.MediaRetention,
+		Now:        options.Now,
+	}
+	jobService := &jobs.Service{
+		Queue:    options.Queue,
+		Mailer:   options.Mailer,
+		Codes:    authService,
+		Sweepers: []func(context.Context) error{mediaService.RemoveDeletedFiles, authService.DeleteExpired, limiter.DeleteExpired},
+		Logger:   options.Logger,
 	}
 	handlers := &api.Handlers{
-		Auth: &auth.Service{
-			DB:             db,
-			Secret:         []byte(options.Config.JWTSecret),
-			AccessTokenTTL: options.Config.AccessTokenTTL,
-			PasswordCost:   options.PasswordCost,
-			Now:            options.Now,
-		},
+		Auth:         authService,
+		Accounts:     authService,
 		Records:      &records.Service{DB: db, Validator: validator, Now: options.Now},
+		Photos:       mediaService,
+		Jobs:         jobService,
+		Hub:          hub,
 		PingDatabase: func(ctx context.Context) error { return db.WithContext(ctx).Exec("SELECT 1").Error },
 	}
-	return api.NewRouter(handlers, options.Logger, options.Config.TrustedProxies, options.Middleware...)
+	middleware := append(slices.Clone(options.Middleware), api.LimitAuthByAddress(limiter, settings.AuthRequestsPerMinute))
+	router, err := api.NewRouter(handlers, options.Logger, settings.TrustedProxies, middleware...)
+	return router, jobService, err
 }

@@ -11,11 +11,13 @@ import (
 	"gorm.io/gorm"
 
 	"ankura/server/internal/problem"
+	"ankura/server/internal/ratelimit"
 )
 
 // Service implements the account and session operations.
 type Service struct {
 	DB             *gorm.DB
+	Limiter        *ratelimit.Limiter
 	Secret         []byte
 	AccessTokenTTL time.Duration
 	PasswordCost   int
@@ -29,7 +31,10 @@ type account struct {
 	CreatedAt    time.Time
 }
 
-var errInvalidCredentials = problem.New(problem.InvalidCredentials, "email or password is incorrect")
+var (
+	passwordPolicy        = ratelimit.Policy{Name: "password", Limit: 10, Window: 15 * time.Minute}
+	errInvalidCredentials = problem.New(problem.InvalidCredentials, "email or password is incorrect")
+)
 
 // Register creates an account with its farm and starts a session.
 func (s *Service) Register(ctx context.Context, email, password string) (Tokens, error) {
@@ -74,14 +79,29 @@ func (s *Service) Login(ctx context.Context, email, password string) (Tokens, er
 	return tokens, err
 }
 
+// DeleteAccount deletes the account of identity with everything that it owns.
+func (s *Service) DeleteAccount(ctx context.Context, identity Identity, email, password string) error {
+	if email, _ := parseEmail(email); email != identity.Email {
+		return errInvalidCredentials
+	}
+	verified, err := s.verifyCredentials(ctx, identity.Email, password)
+	if err != nil {
+		return err
+	}
+	return s.DB.WithContext(ctx).Delete(&verified).Error
+}
+
+// verifyCredentials counts the attempt before it compares, so parallel guesses cannot pass the limit.
 func (s *Service) verifyCredentials(ctx context.Context, email, password string) (account, error) {
 	email, err := parseEmail(email)
 	if err != nil {
 		return account{}, errInvalidCredentials
 	}
-	var stored account
-	err = s.DB.WithContext(ctx).Take(&stored, "email = ?", email).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+	if err := s.Limiter.RecordAttempt(ctx, passwordPolicy, email); err != nil {
+		return account{}, err
+	}
+	stored, err := getAccount(s.DB.WithContext(ctx), email)
+	if errors.Is(err, ErrUnknownEmail) {
 		// Hashing takes as long as comparing, so the response time does not reveal unknown emails.
 		_, _ = bcrypt.GenerateFromPassword([]byte(password), s.PasswordCost)
 		return account{}, errInvalidCredentials
@@ -92,5 +112,14 @@ func (s *Service) verifyCredentials(ctx context.Context, email, password string)
 	if !matchesPassword(stored.PasswordHash, password) {
 		return account{}, errInvalidCredentials
 	}
-	return stored, nil
+	return stored, s.Limiter.ResetAttempts(ctx, passwordPolicy, email)
+}
+
+func getAccount(db *gorm.DB, email string) (account, error) {
+	var stored account
+	err := db.Take(&stored, "email = ?", email).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return account{}, ErrUnknownEmail
+	}
+	return stored, err
 }

@@ -15,6 +15,7 @@ type Identity struct {
 	SessionID string
 	AccountID string
 	FarmID    string
+	Email     string
 }
 
 var errInvalidToken = problem.New(problem.Unauthorized, "token is missing, invalid or expired")
@@ -65,6 +66,16 @@ func (s *Service) Logout(ctx context.Context, token string) error {
 		Exec("DELETE FROM sessions WHERE id = (SELECT session_id FROM refresh_tokens WHERE hash = ?)", hashToken(token)).Error
 }
 
+// DeleteExpired deletes expired reset codes and refresh tokens, and the sessions left without one.
+func (s *Service) DeleteExpired(ctx context.Context) error {
+	db := s.DB.WithContext(ctx)
+	return errors.Join(
+		db.Delete(&passwordReset{}, "expires_at <= ?", s.Now()).Error,
+		db.Delete(&refreshToken{}, "expires_at <= ?", s.Now()).Error,
+		db.Exec("DELETE FROM sessions WHERE NOT EXISTS (SELECT FROM refresh_tokens WHERE session_id = sessions.id)").Error,
+	)
+}
+
 // createSession fails if the password changed after verified was read.
 func (s *Service) createSession(tx *gorm.DB, verified account) (Tokens, error) {
 	sessionID := uuid.NewString()
@@ -83,8 +94,8 @@ func (s *Service) createSession(tx *gorm.DB, verified account) (Tokens, error) {
 func getIdentity(db *gorm.DB, sessionID string) (Identity, error) {
 	var identity Identity
 	err := db.Table("sessions").
-		Select("sessions.id AS session_id, account_id, farms.id AS farm_id").
-		Joins("JOIN farms USING (account_id)").
+		Select("sessions.id AS session_id, account_id, farms.id AS farm_id, email").
+		Joins("JOIN farms USING (account_id) JOIN accounts ON accounts.id = account_id").
 		Take(&identity, "sessions.id = ?", sessionID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Identity{}, errInvalidToken

@@ -1,7 +1,10 @@
 // Package problem defines the errors that the API reports to clients.
 package problem
 
-import "fmt"
+import (
+	"fmt"
+	"time"
+)
 
 // Code identifies a kind of error. Codes are part of the API and never change.
 type Code string
@@ -19,6 +22,10 @@ const (
 	RequestTimeout     Code = "request_timeout"
 	EmailTaken         Code = "email_taken"
 	TooLarge           Code = "too_large"
+	InvalidCode        Code = "invalid_code"
+	QuotaExceeded      Code = "quota_exceeded"
+	UnsupportedMedia   Code = "unsupported_media"
+	RateLimited        Code = "rate_limited"
 	Internal           Code = "internal"
 	Unavailable        Code = "unavailable"
 )
@@ -27,6 +34,8 @@ const (
 type Error struct {
 	Code   Code   `json:"code"`
 	Detail string `json:"detail"`
+	// RetryAfter is set when the same request may succeed after that time.
+	RetryAfter time.Duration `json:"-"`
 }
 
 // New returns an Error with a formatted detail.

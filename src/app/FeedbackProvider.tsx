@@ -1,59 +1,14 @@
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
 
-import { Text } from '@/components/common';
 import { ConfirmationSheet, type Question } from '@/components/common/ConfirmationSheet';
-import { FeedbackContext, type Feedback, type SnackbarAction } from '@/hooks/useFeedback';
+import { FeedbackContext, type Feedback } from '@/hooks/useFeedback';
 import { useServices } from '@/hooks/useServices';
 
-/** Clears the tab bar and a screen's footer. */
-const SNACKBAR_OFFSET = 88;
+import { MessageSnackbar, type MessageSnackbarProps } from './MessageSnackbar';
 
-interface Message {
+interface Message extends MessageSnackbarProps {
   key: number;
-  text: string;
-  action?: SnackbarAction;
-}
-
-function MessageSnackbar({ text, action }: Omit<Message, 'key'>): ReactNode {
-  const [isVisible, setIsVisible] = useState(true);
-  function runAction(): void {
-    setIsVisible(false);
-    action?.onPress();
-  }
-
-  return (
-    // A message without an action lets taps through to the screen beneath it.
-    <View pointerEvents={action && isVisible ? 'box-none' : 'none'} className="absolute inset-0">
-      <Snackbar
-        visible={isVisible}
-        onDismiss={() => setIsVisible(false)}
-        duration={action ? 7000 : 2500}
-        wrapperStyle={{ bottom: SNACKBAR_OFFSET }}
-        style={{ borderRadius: 16 }}
-      >
-        <View className="flex-row items-center gap-2">
-          <Text color="onButton" className="flex-1">
-            {text}
-          </Text>
-          {action && (
-            <Pressable
-              role="button"
-              onPress={runAction}
-              hitSlop={14}
-              className="max-w-[45%] active:opacity-60"
-            >
-              <Text variant="strong" color="inversePrimary">
-                {action.label}
-              </Text>
-            </Pressable>
-          )}
-        </View>
-      </Snackbar>
-    </View>
-  );
 }
 
 export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
@@ -73,9 +28,10 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
       requestConfirmation: askQuestion,
       showAlert: (text, title = t('common.notDone')) =>
         void askQuestion({ title, message: text, confirmLabel: t('common.ok'), isAlert: true }),
-      showSuccess(text, action) {
+      showSuccess(text, ...optionalActions) {
+        const actions = optionalActions.filter((action) => action !== undefined);
         device.playConfirmationHaptic();
-        setMessage((previous) => ({ key: (previous?.key ?? 0) + 1, text, action }));
+        setMessage((previous) => ({ key: (previous?.key ?? 0) + 1, text, actions }));
       },
     };
   }, [device, t]);
@@ -83,7 +39,9 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <FeedbackContext value={feedback}>
       {children}
-      {message && <MessageSnackbar key={message.key} text={message.text} action={message.action} />}
+      {message && (
+        <MessageSnackbar key={message.key} text={message.text} actions={message.actions} />
+      )}
       {question && (
         <ConfirmationSheet
           question={question}

@@ -15,6 +15,8 @@ export interface CommandOptions<Result> {
   message?: string | ((result: Result) => string);
   /** Adds Undo to the snackbar. */
   isUndoable?: boolean;
+  /** A next step that the snackbar offers before Undo. */
+  followUpAction?: SnackbarAction;
   onSuccess?: (result: Result) => void;
 }
 
@@ -40,7 +42,7 @@ export function useCommand(): RunCommand {
       );
   }
 
-  return async (command, { confirmation, message, isUndoable, onSuccess } = {}) => {
+  return async (command, { confirmation, message, isUndoable, followUpAction, onSuccess } = {}) => {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     try {
@@ -54,7 +56,11 @@ export function useCommand(): RunCommand {
         const undoAction = undoLog?.records.length
           ? { label: t('common.undo'), onPress: () => undoChanges(undoLog) }
           : undefined;
-        feedback.showSuccess(typeof message === 'string' ? message : message(result), undoAction);
+        feedback.showSuccess(
+          typeof message === 'string' ? message : message(result),
+          followUpAction,
+          undoAction,
+        );
       }
       onSuccess?.(result);
     } catch (error) {

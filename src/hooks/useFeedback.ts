@@ -17,7 +17,7 @@ export interface SnackbarAction {
 
 export interface Feedback {
   /** Confirms a save with a snackbar and a light haptic. */
-  showSuccess(message: string, action?: SnackbarAction): void;
+  showSuccess(message: string, ...actions: (SnackbarAction | undefined)[]): void;
   /** Explains a refusal or a failure in a sheet that stays until it is dismissed. */
   showAlert(message: string, title?: string): void;
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;

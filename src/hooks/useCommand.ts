@@ -6,7 +6,7 @@ import { runWithUndoLog, undoCommand, type UndoLog } from '@/db/undo';
 
 import { useErrorHandler } from './useErrorHandler';
 import { useDatabase } from './useFarm';
-import { useFeedback, type Confirmation } from './useFeedback';
+import { useFeedback, type Confirmation, type SnackbarAction } from './useFeedback';
 
 export interface CommandOptions<Result> {
   /** Asked before the command runs. */

@@ -7,6 +7,7 @@ export interface NetworkService {
 
 export interface LiveSocketOptions {
   accessToken: string;
+  onOpen: () => void;
   onMessage: (message: string) => void;
   /** Called when the socket fails to open or is closed by the other side. */
   onClose: () => void;

@@ -13,12 +13,13 @@ export const network: NetworkService = {
 export function createServerConnection(baseUrl: string): ServerConnection {
   return {
     baseUrl,
-    openLiveSocket({ accessToken, onMessage, onClose }) {
+    openLiveSocket({ accessToken, onOpen, onMessage, onClose }) {
       // The token travels as a subprotocol, which keeps it out of URLs and access logs.
       const socket = new WebSocket(`${baseUrl.replace(/^http/, 'ws')}/sync/live`, [
         'bearer',
         accessToken,
       ]);
+      socket.onopen = onOpen;
       socket.onmessage = (event) => onMessage(String(event.data));
       socket.onclose = onClose;
       return () => {

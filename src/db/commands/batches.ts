@@ -1,11 +1,14 @@
 import { and, eq } from 'drizzle-orm';
 
+import { assertBatchDateOrder } from '@/domain/batches';
+import type { PhotoChanges } from '@/domain/photos';
 import { RuleError } from '@/domain/ruleError';
 
 import { countRows, getRecord } from '../queries/records';
 import { plants, type Batch } from '../schema';
 import { isLivingPlant, isNotDeleted } from '../sql';
 import type { Db, RecordFields, Transaction } from '../types';
+import { savePhotoChanges } from './photos';
 import { changePlants, deletePlants, type BulkResult } from './plants';
 
 export type BatchInput = Omit<RecordFields<'batch'>, 'status' | 'completedOn'>;
@@ -25,7 +28,8 @@ async function listBatchPlantIds(db: Db, batchId: string): Promise<string[]> {
   return batchPlants.map((plant) => plant.id);
 }
 
-export function createBatch(transaction: Transaction, input: BatchInput): Promise<string> {
+export async function createBatch(transaction: Transaction, input: BatchInput): Promise<string> {
+  assertBatchDateOrder(input);
   return transaction.create('batch', { ...input, status: 'planning' });
 }
 
@@ -37,7 +41,20 @@ export async function updateBatch(
   const batch = await getEditableBatch(transaction.db, batchId);
   if (batch.status === 'active' && changes.sowDate === null)
     throw new RuleError('batches.errors.needsSowDate');
+  assertBatchDateOrder({ ...batch, ...changes });
   await transaction.update('batch', batchId, changes);
+}
+
+/** Updates the batch `batchId` or creates one, together with its photos. */
+export async function saveBatch(
+  transaction: Transaction,
+  { photos, ...input }: BatchInput & { photos: PhotoChanges },
+  batchId?: string,
+): Promise<string> {
+  if (batchId) await updateBatch(transaction, batchId, input);
+  const ownerId = batchId ?? (await createBatch(transaction, input));
+  await savePhotoChanges(transaction, { ownerType: 'batch', ownerId }, photos);
+  return ownerId;
 }
 
 export async function activateBatch(transaction: Transaction, batchId: string): Promise<void> {

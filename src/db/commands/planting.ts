@@ -14,7 +14,7 @@ import { RuleError } from '@/domain/ruleError';
 import type { CalendarDate } from '@/types/records';
 
 import { getRecord } from '../queries/records';
-import { bags, plants, type Bag } from '../schema';
+import { bags, plants, rows, type Bag } from '../schema';
 import { isInList, isLivingPlant, isNotDeleted } from '../sql';
 import type { Db, RecordFields, Transaction } from '../types';
 import { getEditableBatch } from './batches';
@@ -31,6 +31,13 @@ export interface PlantingInput {
 export interface BagPlantingInput extends PlantingInput {
   bagIds: readonly string[];
   plantsPerBag?: number;
+  /** Planting stops at this many plants, and the remaining bags stay empty. */
+  maxPlantCount?: number;
+}
+
+export interface PlacementInput extends Pick<BagPlantingInput, 'batchId' | 'bagIds' | 'plantsPerBag'> {
+  /** Restricts the placement to one plant. */
+  plantId?: string;
 }
 
 export interface PlantingResult {
@@ -44,6 +51,7 @@ interface BagOccupancy extends Pick<Bag, 'id' | 'code' | 'tunnelId'> {
 }
 
 type NewPlant = RecordFields<'plant'> & { id: string };
+type PlantLocation = { bagId: string; tunnelId: string; seq: number; code: string };
 
 function listBagOccupancy(db: Db, bagIds: readonly string[]): Promise<BagOccupancy[]> {
   return db
@@ -55,10 +63,30 @@ function listBagOccupancy(db: Db, bagIds: readonly string[]): Promise<BagOccupan
       livingBatchId: sql<string | null>`max(${plants.batchId}) filter (where ${isLivingPlant})`,
     })
     .from(bags)
+    .leftJoin(rows, eq(rows.id, bags.rowId))
     .leftJoin(plants, eq(plants.bagId, bags.id))
     .where(and(isInList(bags.id, bagIds), isNotDeleted(bags)))
     .groupBy(bags.id)
-    .orderBy(sql`${bags}.rowid`);
+    .orderBy(bags.tunnelId, rows.index, bags.position);
+}
+
+/** Returns the empty bags among `selectedBags`, and refuses a selection without any. */
+function selectEmptyBags(selectedBags: BagOccupancy[]): BagOccupancy[] {
+  const emptyBags = selectedBags.filter((bag) => bag.livingBatchId === null);
+  if (emptyBags.length === 0) throw new RuleError('batches.errors.noEmptyBags');
+  return emptyBags;
+}
+
+/** Returns the bag, `seq` and code of the next `plantsPerBag` plants of each bag. */
+function listLocations(targetBags: BagOccupancy[], plantsPerBag: number): PlantLocation[] {
+  return targetBags.flatMap((bag) =>
+    createRange(bag.lastSeq + 1, plantsPerBag).map((seq) => ({
+      bagId: bag.id,
+      tunnelId: bag.tunnelId,
+      seq,
+      code: formatPlantCode(bag.code, seq),
+    })),
+  );
 }
 
 function buildInitialFields(
@@ -96,20 +124,15 @@ export async function plantBags(
   const { batchId, bagIds, plantsPerBag = 1 } = input;
   await getEditableBatch(transaction.db, batchId);
   const selectedBags = await listBagOccupancy(transaction.db, bagIds);
-  const emptyBags = selectedBags.filter((bag) => bag.livingBatchId === null);
-  if (emptyBags.length === 0) throw new RuleError('batches.errors.noEmptyBags');
+  const emptyBags = selectEmptyBags(selectedBags);
+  const locations = listLocations(emptyBags, plantsPerBag).slice(0, input.maxPlantCount);
 
-  const fields = buildInitialFields(transaction, input, emptyBags.length * plantsPerBag);
-  const newPlants = emptyBags.flatMap((bag) =>
-    createRange(bag.lastSeq + 1, plantsPerBag).map((seq) => ({
-      ...fields,
-      id: deriveId('plant', bag.id, seq, batchId),
-      bagId: bag.id,
-      tunnelId: bag.tunnelId,
-      seq,
-      code: formatPlantCode(bag.code, seq),
-    })),
-  );
+  const fields = buildInitialFields(transaction, input, locations.length);
+  const newPlants = locations.map((location) => ({
+    ...fields,
+    ...location,
+    id: deriveId('plant', location.bagId, location.seq, batchId),
+  }));
   return {
     plantIds: await createPlants(transaction, newPlants),
     occupiedBagCount: selectedBags.length - emptyBags.length,
@@ -149,12 +172,35 @@ export async function placePlant(
   if (!bag || (bag.livingBatchId !== null && bag.livingBatchId !== plant.batchId)) {
     throw new RuleError('batches.errors.noEmptyBags');
   }
-  const seq = bag.lastSeq + 1;
-  await transaction.update('plant', plantId, {
-    bagId,
-    tunnelId: bag.tunnelId,
-    seq,
-    code: formatPlantCode(bag.code, seq),
-    plantedOn: transaction.today,
-  });
+  const [location] = listLocations([bag], 1);
+  await transaction.update('plant', plantId, { ...location, plantedOn: transaction.today });
+}
+
+/** Fills the empty bags among `bagIds` with the batch's unplaced plants, and returns their ids. */
+export async function placePlants(
+  transaction: Transaction,
+  { batchId, plantId, bagIds, plantsPerBag = 1 }: PlacementInput,
+): Promise<string[]> {
+  await getEditableBatch(transaction.db, batchId);
+  const unplacedPlants = await transaction.db
+    .select({ id: plants.id })
+    .from(plants)
+    .where(
+      and(
+        eq(plants.batchId, batchId),
+        isNull(plants.tunnelId),
+        isLivingPlant,
+        plantId ? eq(plants.id, plantId) : undefined,
+      ),
+    )
+    .orderBy(plants.seq);
+  if (unplacedPlants.length === 0) throw new RuleError('batches.errors.notPlaceable');
+
+  const emptyBags = selectEmptyBags(await listBagOccupancy(transaction.db, bagIds));
+  const locations = listLocations(emptyBags, plantsPerBag);
+  const changes = unplacedPlants
+    .slice(0, locations.length)
+    .map(({ id }, index) => ({ ...locations[index], id, plantedOn: transaction.today }));
+  await transaction.updateMany('plant', changes);
+  return changes.map((change) => change.id);
 }

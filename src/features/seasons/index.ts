@@ -1,3 +1,5 @@
 import type { Feature } from '@/components/extensions';
 
+export { formatSeasonName } from './formatSeasonName';
+
 export const seasonsFeature: Feature = {};

@@ -6,11 +6,16 @@ export type BatchesRoutes = {
     | undefined;
   /** The form asks for what is left out. `bagIds` is a selection from the bag grid. */
   AssignBags: { batchId?: string; tunnelId?: string; bagIds?: string[] };
+  BatchPlants: { batchId: string };
+  UnplacedPlantsForm: { batchId: string };
+  /** Without `plantId`, it places all of the batch's plants that have no bag. */
+  PlacePlants: { batchId: string; plantId?: string };
 };
 
 export type BatchesErrorCode =
   | 'batches.errors.readOnly'
   | 'batches.errors.needsSowDate'
+  | 'batches.errors.transplantBeforeSowing'
   | 'batches.errors.needsPlant'
   | 'batches.errors.notActive'
   | 'batches.errors.hasLivingPlants'

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  Card,
+  EmptyState,
+  ListRow,
+  Section,
+  StatRow,
+  TextButton,
+} from '@/components/common';
+import type { BatchSummary } from '@/db/queries/batches';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormatters } from '@/hooks/useFormatters';
+import { formatTunnelName } from '@/i18n/formatters';
+
+import { StageBar } from './StageBar';
+import { useBatchLinks } from './useBatchLinks';
+
+/** The batch's plants by health, stage and tunnel, or the ways to add the first ones. */
+export function BatchPlantsSection({ batch }: { batch: BatchSummary }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatNumber } = useFormatters();
+  const links = useBatchLinks(batch.id);
+
+  if (batch.plantCount === 0) {
+    if (batch.status === 'completed') return null;
+    return (
+      <Card>
+        <EmptyState
+          isCompact
+          scene="seedling"
+          title={t('batches.noPlants.title')}
+          message={t('batches.noPlants.message')}
+          action={links.assignBags}
+        >
+          <TextButton {...links.addUnplacedPlants} />
+        </EmptyState>
+      </Card>
+    );
+  }
+  return (
+    <>
+      <Section
+        title={t('batches.plants')}
+        action={{
+          label: t('common.seeAll'),
+          onPress: () => navigation.navigate('BatchPlants', { batchId: batch.id }),
+        }}
+      >
+        <StatRow
+          stats={[
+            batch.livingCount > 0
+              ? { label: t('batches.growing'), value: formatNumber(batch.livingCount) }
+              : { label: t('batches.planted'), value: formatNumber(batch.plantCount) },
+            {
+              label: t('batches.needCare'),
+              value: formatNumber(batch.needsCareCount),
+              color: batch.needsCareCount > 0 ? 'warning' : 'text',
+            },
+            { label: t('common.health.dead'), value: formatNumber(batch.deadCount) },
+          ]}
+        />
+        {batch.livingCount > 0 && (
+          <Card>
+            <StageBar totals={batch} />
+          </Card>
+        )}
+        {batch.unplacedCount > 0 && (
+          <Banner
+            tone="info"
+            icon="tray-arrow-down"
+            title={t('batches.unplaced.count', { count: batch.unplacedCount })}
+            message={t('batches.unplaced.place')}
+            onPress={() => navigation.navigate('PlacePlants', { batchId: batch.id })}
+          />
+        )}
+      </Section>
+      {batch.tunnels.length > 0 && (
+        <Section
+          title={t('batches.tunnels')}
+          action={batch.status !== 'completed' && links.assignBags}
+        >
+          {batch.tunnels.map((tunnel) => (
+            <ListRow
+              key={tunnel.id}
+              icon="greenhouse"
+              title={formatTunnelName(tunnel)}
+              subtitle={t('batches.plantedCount', { count: tunnel.plantCount })}
+              onPress={() => navigation.navigate('BagGrid', { tunnelId: tunnel.id })}
+            />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

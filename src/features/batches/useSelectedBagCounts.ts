@@ -1,0 +1,23 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { countSelectedBags, type BagCounts } from '@/db/queries/bagSelection';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+
+import { parseTypedCount, toBagSelection, type BagSelectionValues } from './bagSelectionForm';
+
+/** Counts the bags that the surrounding form selects, as it is edited. */
+export function useSelectedBagCounts(): BagCounts | undefined {
+  const { t } = useTranslation();
+  const { control } = useFormContext<BagSelectionValues>();
+  const selection = useWatch({
+    control,
+    compute: (values) =>
+      toBagSelection({
+        ...values,
+        firstPosition: parseTypedCount(t, values.firstPosition),
+        lastPosition: parseTypedCount(t, values.lastPosition),
+      }),
+  });
+  return useDatabaseQuery(countSelectedBags, selection).data;
+}

@@ -1,13 +1,7 @@
 import type { CalendarDate } from '@/types/records';
 
 import { sumBy } from './collections';
-import {
-  addDays,
-  addMonths,
-  countDaysBetween,
-  getPeriodRange,
-  type DateRange,
-} from './dates';
+import { addDays, addMonths, countDaysBetween, getPeriodRange, type DateRange } from './dates';
 
 const SEASON_MONTH_COUNT = 6;
 const YALA_START = '03-01';

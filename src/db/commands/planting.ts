@@ -35,10 +35,7 @@ export interface BagPlantingInput extends PlantingInput {
   maxPlantCount?: number;
 }
 
-export interface PlacementInput extends Pick<BagPlantingInput, 'batchId' | 'bagIds' | 'plantsPerBag'> {
-  /** Restricts the placement to one plant. */
-  plantId?: string;
-}
+export type PlacementInput = Pick<BagPlantingInput, 'batchId' | 'bagIds' | 'plantsPerBag'>;
 
 export interface PlantingResult {
   plantIds: string[];
@@ -179,7 +176,7 @@ export async function placePlant(
 /** Fills the empty bags among `bagIds` with the batch's unplaced plants, and returns their ids. */
 export async function placePlants(
   transaction: Transaction,
-  { batchId, plantId, bagIds, plantsPerBag = 1 }: PlacementInput,
+  { batchId, bagIds, plantsPerBag = 1 }: PlacementInput,
 ): Promise<string[]> {
   await getEditableBatch(transaction.db, batchId);
   const unplacedPlants = await transaction.db
@@ -190,7 +187,6 @@ export async function placePlants(
         eq(plants.batchId, batchId),
         isNull(plants.tunnelId),
         isLivingPlant,
-        plantId ? eq(plants.id, plantId) : undefined,
       ),
     )
     .orderBy(plants.seq);

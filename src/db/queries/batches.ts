@@ -4,15 +4,7 @@ import { summarizePlantGroups, type BatchPlantTotals, type PlantGroup } from '@/
 import { groupBy } from '@/domain/collections';
 import type { BatchStatus } from '@/types/records';
 
-import {
-  batches,
-  crops,
-  plants,
-  tunnels,
-  type Batch,
-  type Crop,
-  type SeasonPlan,
-} from '../schema';
+import { batches, crops, plants, tunnels, type Batch, type Crop, type SeasonPlan } from '../schema';
 import { isInList, isNotDeleted, sumOrZero } from '../sql';
 import type { Db } from '../types';
 import { TUNNEL_ORDER } from './pickerOptions';

@@ -12,7 +12,7 @@ import {
   type PlantingDefaults,
 } from '@/db/queries/bagSelection';
 import type { PlantingMethod } from '@/domain/plants';
-import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
@@ -32,10 +32,14 @@ function AssignBagsForm({
   bagIds,
 }: PlantingDefaults & { bagIds?: string[] }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const today = useToday();
   const form = useValidatedForm(
-    { ...createBagSelectionValues(tunnelId, bagIds), batchId, method: 'transplant', plantedOn: today },
+    {
+      ...createBagSelectionValues(tunnelId, bagIds),
+      batchId,
+      method: 'transplant',
+      plantedOn: today,
+    },
     (rules, values) => ({
       ...buildBagSelectionRules(t, rules, values),
       batchId: rules.requiredChoice<string>(),
@@ -49,7 +53,6 @@ function AssignBagsForm({
         ...output,
         bagIds: await listEmptyBagIds(transaction.db, toBagSelection(output)),
       }),
-    onSaved: () => navigation.goBack(),
   });
 
   return (

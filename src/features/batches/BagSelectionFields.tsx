@@ -23,7 +23,9 @@ function EmptyBagsBanner({ bagCount, emptyCount }: BagCounts): ReactNode {
       icon={emptyCount > 0 ? 'view-grid-outline' : 'alert'}
       title={t('batches.selection.emptyBags', { count: emptyCount })}
       message={
-        occupiedCount > 0 ? t('batches.selection.occupiedBags', { count: occupiedCount }) : undefined
+        occupiedCount > 0
+          ? t('batches.selection.occupiedBags', { count: occupiedCount })
+          : undefined
       }
     />
   );
@@ -41,7 +43,11 @@ export function BagSelectionFields(): ReactNode {
   return (
     <>
       {scope !== 'bags' && (
-        <FormTunnelPicker control={control} name="tunnelId" onPicked={() => setValue('rowIds', [])} />
+        <FormTunnelPicker
+          control={control}
+          name="tunnelId"
+          onPicked={() => setValue('rowIds', [])}
+        />
       )}
       {scope !== 'bags' && tunnelId !== null && (
         <>
@@ -49,13 +55,24 @@ export function BagSelectionFields(): ReactNode {
             control={control}
             name="scope"
             label={t('batches.selection.scope')}
-            options={SCOPES.map((value) => ({ value, label: t(`batches.selection.scopes.${value}`) }))}
+            options={SCOPES.map((value) => ({
+              value,
+              label: t(`batches.selection.scopes.${value}`),
+            }))}
           />
           {scope !== 'tunnel' && <RowChips tunnelId={tunnelId} />}
           {scope === 'range' && (
             <FieldRow>
-              <FormNumberField {...countField} name="firstPosition" label={t('batches.selection.firstBag')} />
-              <FormNumberField {...countField} name="lastPosition" label={t('batches.selection.lastBag')} />
+              <FormNumberField
+                {...countField}
+                name="firstPosition"
+                label={t('batches.selection.firstBag')}
+              />
+              <FormNumberField
+                {...countField}
+                name="lastPosition"
+                label={t('batches.selection.lastBag')}
+              />
             </FieldRow>
           )}
           {scope === 'tunnel' && counts?.bagCount === 0 && (
@@ -70,7 +87,11 @@ export function BagSelectionFields(): ReactNode {
         </>
       )}
       {counts && counts.bagCount > 0 && <EmptyBagsBanner {...counts} />}
-      <FormNumberField {...countField} name="plantsPerBag" label={t('batches.selection.plantsPerBag')} />
+      <FormNumberField
+        {...countField}
+        name="plantsPerBag"
+        label={t('batches.selection.plantsPerBag')}
+      />
     </>
   );
 }

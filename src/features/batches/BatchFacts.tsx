@@ -16,7 +16,10 @@ export function BatchFacts({ batch }: { batch: BatchDetail }): ReactNode {
         { label: t('batches.sowDate'), value: sowDate && formatDate(sowDate) },
         { label: t('batches.transplantDate'), value: transplantDate && formatDate(transplantDate) },
         { label: t('batches.plantedOn'), value: firstPlantedOn && formatDate(firstPlantedOn) },
-        { label: t('batches.plannedBags'), value: plannedBags !== null && formatNumber(plannedBags) },
+        {
+          label: t('batches.plannedBags'),
+          value: plannedBags !== null && formatNumber(plannedBags),
+        },
         { label: t('batches.seedLot'), value: batch.seedLot },
         { label: t('seasons.season'), value: seasonPlan && formatSeasonName(t, seasonPlan.season) },
       ]}

@@ -46,12 +46,7 @@ export function BatchHeader({ batch }: { batch: BatchSummary }): ReactNode {
         value={headline}
         caption={caption ?? undefined}
         trailing={
-          <ProgressRing
-            isOnGradient
-            size={68}
-            ratio={ringRatio}
-            label={formatPercent(ringRatio)}
-          />
+          <ProgressRing isOnGradient size={68} ratio={ringRatio} label={formatPercent(ringRatio)} />
         }
       />
     </>

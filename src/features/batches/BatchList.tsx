@@ -64,5 +64,7 @@ function BatchesByStatus({ counts }: { counts: Record<BatchStatus, number> }): R
 /** The body of the Farm tab's Batches segment. */
 export function BatchList(): ReactNode {
   const countsQuery = useDatabaseQuery(countBatchesByStatus);
-  return <QueryView query={countsQuery}>{(counts) => <BatchesByStatus counts={counts} />}</QueryView>;
+  return (
+    <QueryView query={countsQuery}>{(counts) => <BatchesByStatus counts={counts} />}</QueryView>
+  );
 }

@@ -55,7 +55,11 @@ function BatchView({ batch }: { batch: BatchDetail }): ReactNode {
       title={t('common.batch')}
       actions={[
         isEditable && links.edit,
-        isEditable && { icon: 'dots-horizontal', label: t('common.moreActions'), onPress: menu.onOpen },
+        isEditable && {
+          icon: 'dots-horizontal',
+          label: t('common.moreActions'),
+          onPress: menu.onOpen,
+        },
       ]}
     >
       <ScreenContent>
@@ -71,7 +75,9 @@ function BatchView({ batch }: { batch: BatchDetail }): ReactNode {
         <BatchPlantsSection batch={batch} />
         <View className="flex-row flex-wrap gap-2">
           <Button {...links.logApplication} variant="secondary" className="max-w-full grow" />
-          {isEditable && <Button {...links.addTask} variant="secondary" className="max-w-full grow" />}
+          {isEditable && (
+            <Button {...links.addTask} variant="secondary" className="max-w-full grow" />
+          )}
         </View>
         <Slot name="batchSections" batchId={batch.id} />
         <PhotoGallery ownerType="batch" ownerId={batch.id} isReadOnly={!isEditable} />

@@ -7,9 +7,8 @@ import { useValidatedForm } from '@/components/forms';
 import { placePlants } from '@/db/commands/planting';
 import { findOnlyTunnelId, listEmptyBagIds } from '@/db/queries/bagSelection';
 import { getBatchDetail } from '@/db/queries/batches';
-import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import type { RouteParams } from '@/types/routes';
 
 import { BagSelectionFields } from './BagSelectionFields';
 import {
@@ -22,22 +21,19 @@ import { usePlantingSubmission } from './usePlantingSubmission';
 
 function PlacePlantsForm({
   batchId,
-  plantId,
   tunnelId,
-}: RouteParams['PlacePlants'] & { tunnelId: string | null }): ReactNode {
+}: { batchId: string; tunnelId: string | null }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { data: batch } = useDatabaseQuery(getBatchDetail, batchId);
-  const plantCount = plantId ? 1 : (batch?.unplacedCount ?? 0);
+  const plantCount = batch?.unplacedCount ?? 0;
   const form = useValidatedForm(createBagSelectionValues(tunnelId), (rules, values) =>
     buildBagSelectionRules(t, rules, values),
   );
   const submission = usePlantingSubmission(form, {
     async command(transaction, output) {
       const bagIds = await listEmptyBagIds(transaction.db, toBagSelection(output));
-      return { plantIds: await placePlants(transaction, { ...output, batchId, plantId, bagIds }) };
+      return { plantIds: await placePlants(transaction, { ...output, batchId, bagIds }) };
     },
-    onSaved: () => navigation.goBack(),
   });
 
   return (

@@ -22,7 +22,9 @@ export function PlantingFormScreen({
   const emptyCount = useSelectedBagCounts()?.emptyCount ?? 0;
   const input = useWatch<BagSelectionValues, 'plantsPerBag'>({ name: 'plantsPerBag' });
   const plantsPerBag = parseTypedCount(t, input);
-  const fill = plantsPerBag ? calculateBagFill(emptyCount, plantsPerBag, availablePlantCount) : null;
+  const fill = plantsPerBag
+    ? calculateBagFill(emptyCount, plantsPerBag, availablePlantCount)
+    : null;
   const summary = fill?.plantCount
     ? t('batches.selection.summary', {
         plants: t('common.plantCount', { count: fill.plantCount }),

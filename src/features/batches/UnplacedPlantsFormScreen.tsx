@@ -13,7 +13,6 @@ import { usePlantingSubmission } from './usePlantingSubmission';
 
 export function UnplacedPlantsFormScreen({
   route,
-  navigation,
 }: ScreenProps<'UnplacedPlantsForm'>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
@@ -29,7 +28,6 @@ export function UnplacedPlantsFormScreen({
     command: async (transaction, output) => ({
       plantIds: await createUnplacedPlants(transaction, { ...output, ...route.params }),
     }),
-    onSaved: () => navigation.goBack(),
   });
 
   return (

@@ -3,13 +3,13 @@ import { useWatch } from 'react-hook-form';
 
 import { useValidatedForm, type ValidatedForm } from '@/components/forms';
 import type { BatchFormContext } from '@/db/queries/batches';
+import { suggestBatchDates } from '@/domain/growth';
 import { toInputText } from '@/domain/numbers';
 import { NO_PHOTO_CHANGES, type PhotoChanges } from '@/domain/photos';
 import { countUnbatchedBags } from '@/domain/seasons';
 import { useToday } from '@/hooks/useClock';
 import { useRecord } from '@/hooks/useRecord';
 import type { CalendarDate } from '@/types/records';
-import { suggestBatchDates } from '@/domain/growth';
 
 import { useBatchNameSuggestion } from './useBatchNameSuggestion';
 

@@ -9,26 +9,23 @@ import {
 } from '@/components/forms';
 import type { Transaction } from '@/db/types';
 import { runWithUndoLog, undoCommand } from '@/db/undo';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommand } from '@/hooks/useCommand';
 import { useDatabase } from '@/hooks/useFarm';
 import { useFeedback } from '@/hooks/useFeedback';
 
-interface PlantingOptions<Values extends FieldValues, Output, Result> {
-  command: (transaction: Transaction, output: Output) => Promise<Result>;
-  errorFields?: SubmissionOptions<Values, Output, Result>['errorFields'];
-  onSaved: (result: Result) => void;
+interface PlantingOptions<Values extends FieldValues, Output>
+  extends Pick<SubmissionOptions<Values, Output, unknown>, 'errorFields'> {
+  command: (transaction: Transaction, output: Output) => Promise<{ plantIds: string[] }>;
 }
 
-/** Saves a form that fills bags, then reports the plant count with Undo. */
-export function usePlantingSubmission<
-  Values extends FieldValues,
-  Output,
-  Result extends { plantIds: string[] },
->(
+/** Saves a form that creates or places plants, goes back, and reports their count with Undo. */
+export function usePlantingSubmission<Values extends FieldValues, Output>(
   form: ValidatedForm<Values, Output>,
-  { command, errorFields, onSaved }: PlantingOptions<Values, Output, Result>,
+  { command, errorFields }: PlantingOptions<Values, Output>,
 ): Submission {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const database = useDatabase();
   const feedback = useFeedback();
   const runCommand = useCommand();
@@ -47,7 +44,7 @@ export function usePlantingSubmission<
             message: t('common.undone'),
           }),
       });
-      onSaved(result);
+      navigation.goBack();
     },
   });
 }

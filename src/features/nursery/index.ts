@@ -1,3 +1,21 @@
 import type { Feature } from '@/components/extensions';
 
-export const nurseryFeature: Feature = {};
+import { BatchSowingsSection } from './BatchSowingsSection';
+import { BedFormScreen } from './BedFormScreen';
+import { BedScreen } from './BedScreen';
+import { SowingFormScreen } from './SowingFormScreen';
+import { SowingScreen } from './SowingScreen';
+import { TransplantScreen } from './TransplantScreen';
+
+export { NurseryList } from './NurseryList';
+
+export const nurseryFeature: Feature = {
+  ownerScreens: {
+    NurseryBed: BedScreen,
+    NurseryBedForm: BedFormScreen,
+    Sowing: SowingScreen,
+    SowingForm: SowingFormScreen,
+    Transplant: TransplantScreen,
+  },
+  slots: { batchSections: [{ order: 60, Component: BatchSowingsSection }] },
+};

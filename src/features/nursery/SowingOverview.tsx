@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RankedBar } from '@/components/charts';
+import { Card, SummaryCard, Text } from '@/components/common';
+import { CropPicture } from '@/components/drawings';
+import { SyncMark } from '@/components/records';
+import type { Sowing } from '@/db/queries/nursery';
+import {
+  calculateGerminationRate,
+  countRemainingSeedlings,
+  getReadyDate,
+  isReadyToTransplant,
+} from '@/domain/nursery';
+import { useToday } from '@/hooks/useClock';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinParts } from '@/i18n/formatters';
+
+export function SowingOverview({ sowing }: { sowing: Sowing }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatNumber, formatPercent } = useFormatters();
+  const remainingCount = countRemainingSeedlings(sowing);
+  const germinationRate = calculateGerminationRate(sowing);
+  const readyDate = remainingCount > 0 ? getReadyDate(sowing) : null;
+  const readyKey = isReadyToTransplant(sowing, useToday()) ? 'readySince' : 'readyAbout';
+
+  return (
+    <>
+      <View className="flex-row items-center gap-3.5">
+        <CropPicture illustration={sowing.crop?.illustration} size={76} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="heading">{sowing.crop?.name ?? t('nursery.sowing.title')}</Text>
+          <Text variant="caption" color="muted">
+            {joinParts(sowing.bed?.name, t('nursery.sowing.sownOn', { date: formatDate(sowing.sownDate) }))}
+          </Text>
+        </View>
+        <SyncMark recordId={sowing.id} />
+      </View>
+      <SummaryCard
+        label={t('nursery.sowing.remaining')}
+        value={formatNumber(remainingCount)}
+        caption={readyDate ? t(`nursery.sowing.${readyKey}`, { date: formatDate(readyDate) }) : undefined}
+        figures={[
+          { label: t('nursery.sown'), value: formatNumber(sowing.sownCount) },
+          { label: t('nursery.lost'), value: formatNumber(sowing.lostCount) },
+          { label: t('nursery.transplanted'), value: formatNumber(sowing.transplantedCount) },
+        ]}
+      />
+      <Card className="px-3.5 py-2">
+        <RankedBar
+          label={t('nursery.germinationRate')}
+          value={germinationRate}
+          valueText={formatPercent(germinationRate)}
+          maxValue={1}
+        />
+      </Card>
+    </>
+  );
+}

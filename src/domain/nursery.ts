@@ -40,7 +40,10 @@ export function getReadyDate({ sownDate, crop }: SowingSchedule): CalendarDate |
   return crop?.nurseryDays ? addDays(sownDate, crop.nurseryDays) : null;
 }
 
-export function isReadyToTransplant(sowing: SowingCounts & SowingSchedule, today: CalendarDate): boolean {
+export function isReadyToTransplant(
+  sowing: SowingCounts & SowingSchedule,
+  today: CalendarDate,
+): boolean {
   const readyDate = getReadyDate(sowing);
   return readyDate !== null && readyDate <= today && countRemainingSeedlings(sowing) > 0;
 }

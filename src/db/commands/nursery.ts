@@ -13,7 +13,10 @@ import { plantBags, type BagPlantingInput } from './planting';
 
 export type SowingInput = RecordFields<'seedling'> & { photos?: PhotoChanges };
 
-export interface TransplantInput extends Pick<BagPlantingInput, 'bagIds' | 'plantsPerBag' | 'plantedOn'> {
+export interface TransplantInput extends Pick<
+  BagPlantingInput,
+  'bagIds' | 'plantsPerBag' | 'plantedOn'
+> {
   seedlingId: string;
   seedlingCount: number;
   /** An existing batch, or the name of a new one. */
@@ -48,7 +51,8 @@ export async function saveSowing(
   assertNotInFuture(transaction, fields.sownDate);
   const previous = seedlingId ? await getSowing(transaction.db, seedlingId) : null;
   const usedCount = fields.lostCount + (previous?.transplantedCount ?? 0);
-  if (usedCount > fields.sownCount) throw new RuleError('nursery.errors.sownCountTooLow', { usedCount });
+  if (usedCount > fields.sownCount)
+    throw new RuleError('nursery.errors.sownCountTooLow', { usedCount });
   const batch = await findRecord(transaction.db, 'batch', fields.batchId);
   if (batch && batch.cropId !== fields.cropId) throw new RuleError('nursery.errors.cropMismatch');
 

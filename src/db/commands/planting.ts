@@ -35,7 +35,10 @@ export interface BagPlantingInput extends PlantingInput {
   maxPlantCount?: number;
 }
 
-export type PlacementInput = Pick<BagPlantingInput, 'batchId' | 'bagIds' | 'plantsPerBag'>;
+export interface PlacementInput extends Pick<BagPlantingInput, 'batchId' | 'bagIds' | 'plantsPerBag'> {
+  /** Restricts the placement to one plant. */
+  plantId?: string;
+}
 
 export interface PlantingResult {
   plantIds: string[];
@@ -176,19 +179,13 @@ export async function placePlant(
 /** Fills the empty bags among `bagIds` with the batch's unplaced plants, and returns their ids. */
 export async function placePlants(
   transaction: Transaction,
-  { batchId, bagIds, plantsPerBag = 1 }: PlacementInput,
+  { batchId, plantId, bagIds, plantsPerBag = 1 }: PlacementInput,
 ): Promise<string[]> {
   await getEditableBatch(transaction.db, batchId);
   const unplacedPlants = await transaction.db
     .select({ id: plants.id })
     .from(plants)
-    .where(
-      and(
-        eq(plants.batchId, batchId),
-        isNull(plants.tunnelId),
-        isLivingPlant,
-      ),
-    )
+    .where(and(eq(plants.batchId, batchId), isNull(plants.tunnelId), isLivingPlant, plantId ? eq(plants.id, plantId) : undefined))
     .orderBy(plants.seq);
   if (unplacedPlants.length === 0) throw new RuleError('batches.errors.notPlaceable');
 

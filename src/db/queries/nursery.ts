@@ -84,7 +84,11 @@ export async function getBed(db: Db, bedId: string): Promise<BedSummary> {
 }
 
 export function listFinishedSowings(db: Db, bedId: string, limit: number): Promise<Sowing[]> {
-  return listSowings(db, and(eq(seedlings.bedId, bedId), sql`not (${buildHasSeedlings(db)})`), limit);
+  return listSowings(
+    db,
+    and(eq(seedlings.bedId, bedId), sql`not (${buildHasSeedlings(db)})`),
+    limit,
+  );
 }
 
 export function listBatchSowings(db: Db, batchId: string): Promise<Sowing[]> {

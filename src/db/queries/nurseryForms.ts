@@ -40,7 +40,11 @@ export async function getTransplantContext(db: Db, seedlingId: string): Promise<
       .select()
       .from(batches)
       .where(
-        and(eq(batches.cropId, sowing.cropId), ne(batches.status, 'completed'), isNotDeleted(batches)),
+        and(
+          eq(batches.cropId, sowing.cropId),
+          ne(batches.status, 'completed'),
+          isNotDeleted(batches),
+        ),
       )
       .orderBy(desc(batches.createdAt)),
     onlyTunnelId: await findOnlyTunnelId(db),

@@ -9,6 +9,7 @@ import { findOnlyTunnelId, listEmptyBagIds } from '@/db/queries/bagSelection';
 import { getBatchDetail } from '@/db/queries/batches';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import type { RouteParams } from '@/types/routes';
 
 import { BagSelectionFields } from './BagSelectionFields';
 import {
@@ -19,20 +20,17 @@ import {
 import { PlantingFormScreen } from './PlantingFormScreen';
 import { usePlantingSubmission } from './usePlantingSubmission';
 
-function PlacePlantsForm({
-  batchId,
-  tunnelId,
-}: { batchId: string; tunnelId: string | null }): ReactNode {
+function PlacePlantsForm({ batchId, plantId, tunnelId }: RouteParams['PlacePlants'] & { tunnelId: string | null }): ReactNode {
   const { t } = useTranslation();
   const { data: batch } = useDatabaseQuery(getBatchDetail, batchId);
-  const plantCount = batch?.unplacedCount ?? 0;
+  const plantCount = plantId ? 1 : (batch?.unplacedCount ?? 0);
   const form = useValidatedForm(createBagSelectionValues(tunnelId), (rules, values) =>
     buildBagSelectionRules(t, rules, values),
   );
   const submission = usePlantingSubmission(form, {
     async command(transaction, output) {
       const bagIds = await listEmptyBagIds(transaction.db, toBagSelection(output));
-      return { plantIds: await placePlants(transaction, { ...output, batchId, bagIds }) };
+      return { plantIds: await placePlants(transaction, { ...output, batchId, plantId, bagIds }) };
     },
   });
 

@@ -11,9 +11,7 @@ import { useToday } from '@/hooks/useClock';
 import { PlantingMethodFields } from './PlantingMethodFields';
 import { usePlantingSubmission } from './usePlantingSubmission';
 
-export function UnplacedPlantsFormScreen({
-  route,
-}: ScreenProps<'UnplacedPlantsForm'>): ReactNode {
+export function UnplacedPlantsFormScreen({ route }: ScreenProps<'UnplacedPlantsForm'>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const form = useValidatedForm(

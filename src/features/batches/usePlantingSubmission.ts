@@ -14,8 +14,10 @@ import { useCommand } from '@/hooks/useCommand';
 import { useDatabase } from '@/hooks/useFarm';
 import { useFeedback } from '@/hooks/useFeedback';
 
-interface PlantingOptions<Values extends FieldValues, Output>
-  extends Pick<SubmissionOptions<Values, Output, unknown>, 'errorFields'> {
+interface PlantingOptions<Values extends FieldValues, Output> extends Pick<
+  SubmissionOptions<Values, Output, unknown>,
+  'errorFields'
+> {
   command: (transaction: Transaction, output: Output) => Promise<{ plantIds: string[] }>;
 }
 

@@ -32,7 +32,10 @@ export function BedCard({ bed }: { bed: BedSummary }): ReactNode {
           />
         }
       />
-      <ProgressBar ratio={seedlingCount / capacity} color={excessCount > 0 ? 'warning' : 'primary'} />
+      <ProgressBar
+        ratio={seedlingCount / capacity}
+        color={excessCount > 0 ? 'warning' : 'primary'}
+      />
       {excessCount > 0 && (
         <Badge tone="warning" icon="alert" label={t('nursery.bed.overCapacity', { excessCount })} />
       )}

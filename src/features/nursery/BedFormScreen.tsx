@@ -21,7 +21,10 @@ function BedForm({ bed }: { bed: NurseryBed | null }): ReactNode {
   const database = useDatabase();
   const form = useValidatedForm(
     { name: bed?.name ?? '', capacity: toInputText(bed?.capacity) },
-    (rules) => ({ name: rules.requiredText(), capacity: rules.requiredNumber({ isPositive: true }) }),
+    (rules) => ({
+      name: rules.requiredText(),
+      capacity: rules.requiredNumber({ isPositive: true }),
+    }),
   );
   const submission = useSubmission(form, {
     save: (fields) => database.write((transaction) => saveBed(transaction, fields, bed?.id)),

@@ -24,7 +24,10 @@ export function BedPicker({
         description: t('nursery.bed.occupancy', { seedlingCount, capacity }),
       }))}
       fallbackLabel={useRecord('nurseryBed', field.value)?.name}
-      createAction={{ label: t('nursery.bed.add'), onPress: () => navigation.navigate('NurseryBedForm') }}
+      createAction={{
+        label: t('nursery.bed.add'),
+        onPress: () => navigation.navigate('NurseryBedForm'),
+      }}
     />
   );
 }

@@ -34,7 +34,9 @@ function BedOverview({ bed }: { bed: BedSummary }): ReactNode {
         label={t('nursery.bed.inBed')}
         value={t('nursery.seedlingCount', { count: seedlingCount })}
         caption={t('nursery.bed.roomFor', { capacity })}
-        trailing={<ProgressRing isOnGradient size={68} ratio={ratio} label={formatPercent(ratio)} />}
+        trailing={
+          <ProgressRing isOnGradient size={68} ratio={ratio} label={formatPercent(ratio)} />
+        }
       />
       <CapacityWarning capacity={capacity} seedlingCount={seedlingCount} />
       {sowings.length === 0 ? (

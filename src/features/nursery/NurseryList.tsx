@@ -22,8 +22,14 @@ function NurseryTotals({ beds }: { beds: BedSummary[] }): ReactNode {
   return (
     <StatRow
       stats={[
-        { label: t('nursery.seedlings'), value: formatNumber(sumBy(beds, (bed) => bed.seedlingCount)) },
-        { label: t('nursery.ready'), value: formatNumber(sumBy(readySowings, countRemainingSeedlings)) },
+        {
+          label: t('nursery.seedlings'),
+          value: formatNumber(sumBy(beds, (bed) => bed.seedlingCount)),
+        },
+        {
+          label: t('nursery.ready'),
+          value: formatNumber(sumBy(readySowings, countRemainingSeedlings)),
+        },
         { label: t('nursery.freeSpace'), value: formatNumber(sumBy(beds, countFreeCapacity)) },
       ]}
     />
@@ -48,7 +54,10 @@ export function NurseryList(): ReactNode {
               scene="nursery"
               title={t('nursery.empty.title')}
               message={t('nursery.empty.message')}
-              action={{ label: t('nursery.bed.add'), onPress: () => navigation.navigate('NurseryBedForm') }}
+              action={{
+                label: t('nursery.bed.add'),
+                onPress: () => navigation.navigate('NurseryBedForm'),
+              }}
             />
           }
         />

@@ -32,7 +32,10 @@ export function SowingOverview({ sowing }: { sowing: Sowing }): ReactNode {
         <View className="flex-1 gap-0.5">
           <Text variant="heading">{sowing.crop?.name ?? t('nursery.sowing.title')}</Text>
           <Text variant="caption" color="muted">
-            {joinParts(sowing.bed?.name, t('nursery.sowing.sownOn', { date: formatDate(sowing.sownDate) }))}
+            {joinParts(
+              sowing.bed?.name,
+              t('nursery.sowing.sownOn', { date: formatDate(sowing.sownDate) }),
+            )}
           </Text>
         </View>
         <SyncMark recordId={sowing.id} />
@@ -40,7 +43,9 @@ export function SowingOverview({ sowing }: { sowing: Sowing }): ReactNode {
       <SummaryCard
         label={t('nursery.sowing.remaining')}
         value={formatNumber(remainingCount)}
-        caption={readyDate ? t(`nursery.sowing.${readyKey}`, { date: formatDate(readyDate) }) : undefined}
+        caption={
+          readyDate ? t(`nursery.sowing.${readyKey}`, { date: formatDate(readyDate) }) : undefined
+        }
         figures={[
           { label: t('nursery.sown'), value: formatNumber(sowing.sownCount) },
           { label: t('nursery.lost'), value: formatNumber(sowing.lostCount) },

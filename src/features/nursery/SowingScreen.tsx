@@ -2,7 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ListRow, QueryScreen, Screen, ScreenContent, ScreenFooter } from '@/components/common';
+import {
+  Button,
+  ListRow,
+  QueryScreen,
+  Screen,
+  ScreenContent,
+  ScreenFooter,
+} from '@/components/common';
 import { PhotoGallery } from '@/components/records';
 import { getSowing } from '@/db/queries/nursery';
 import type { Batch } from '@/db/schema';
@@ -24,7 +31,9 @@ function BatchLink({ batch }: { batch: Batch }): ReactNode {
       icon="sprout"
       title={batch.name}
       subtitle={joinParts(t('common.batch'), status)}
-      onPress={batch.deleted ? undefined : () => navigation.navigate('Batch', { batchId: batch.id })}
+      onPress={
+        batch.deleted ? undefined : () => navigation.navigate('Batch', { batchId: batch.id })
+      }
     />
   );
 }

@@ -74,7 +74,11 @@ function TransplantForm({ sowing, openBatches, onlyTunnelId }: TransplantContext
       label: batch.name,
       description: t(`common.batchStatuses.${batch.status}`),
     })),
-    { value: NEW_BATCH, icon: 'plus', label: t('nursery.transplant.newBatch', { name: newBatchName }) },
+    {
+      value: NEW_BATCH,
+      icon: 'plus',
+      label: t('nursery.transplant.newBatch', { name: newBatchName }),
+    },
   ];
 
   return (

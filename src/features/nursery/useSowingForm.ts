@@ -51,7 +51,8 @@ export function useSowingForm(
   const { control, getValues, setValue } = form;
   const batchCropId = useRecord('batch', useWatch({ control, name: 'batchId' }))?.cropId;
   useEffect(() => {
-    if (batchCropId && !getValues('cropId')) setValue('cropId', batchCropId, { shouldValidate: true });
+    if (batchCropId && !getValues('cropId'))
+      setValue('cropId', batchCropId, { shouldValidate: true });
   }, [batchCropId, getValues, setValue]);
   return form;
 }

@@ -8,8 +8,8 @@ export type BatchesRoutes = {
   AssignBags: { batchId?: string; tunnelId?: string; bagIds?: string[] };
   BatchPlants: { batchId: string };
   UnplacedPlantsForm: { batchId: string };
-  /** Places the batch's plants that have no bag. */
-  PlacePlants: { batchId: string };
+  /** Without `plantId`, it places all of the batch's plants that have no bag. */
+  PlacePlants: { batchId: string; plantId?: string };
 };
 
 export type BatchesErrorCode =

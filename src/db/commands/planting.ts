@@ -35,7 +35,10 @@ export interface BagPlantingInput extends PlantingInput {
   maxPlantCount?: number;
 }
 
-export interface PlacementInput extends Pick<BagPlantingInput, 'batchId' | 'bagIds' | 'plantsPerBag'> {
+export interface PlacementInput extends Pick<
+  BagPlantingInput,
+  'batchId' | 'bagIds' | 'plantsPerBag'
+> {
   /** Restricts the placement to one plant. */
   plantId?: string;
 }
@@ -185,7 +188,14 @@ export async function placePlants(
   const unplacedPlants = await transaction.db
     .select({ id: plants.id })
     .from(plants)
-    .where(and(eq(plants.batchId, batchId), isNull(plants.tunnelId), isLivingPlant, plantId ? eq(plants.id, plantId) : undefined))
+    .where(
+      and(
+        eq(plants.batchId, batchId),
+        isNull(plants.tunnelId),
+        isLivingPlant,
+        plantId ? eq(plants.id, plantId) : undefined,
+      ),
+    )
     .orderBy(plants.seq);
   if (unplacedPlants.length === 0) throw new RuleError('batches.errors.notPlaceable');
 

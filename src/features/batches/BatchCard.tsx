@@ -6,6 +6,7 @@ import { Badge, Card, Icon, ProgressRing, Text } from '@/components/common';
 import { CropPicture } from '@/components/drawings';
 import { SyncMark } from '@/components/records';
 import type { BatchSummary } from '@/db/queries/batches';
+import { NoEntryBadge } from '@/features/safety';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinParts } from '@/i18n/formatters';
@@ -45,6 +46,7 @@ export function BatchCard({ batch }: { batch: BatchSummary }): ReactNode {
         <Text variant="caption" color="muted" className="shrink">
           {joinParts(size, caption)}
         </Text>
+        <NoEntryBadge target={{ targetType: 'batch', targetId: batch.id }} />
         {batch.needsCareCount > 0 && (
           <Badge
             tone="warning"

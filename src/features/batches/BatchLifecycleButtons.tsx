@@ -5,17 +5,20 @@ import { View } from 'react-native';
 import { Button } from '@/components/common';
 import { activateBatch, completeBatch, endCrop } from '@/db/commands/batches';
 import type { BatchSummary } from '@/db/queries/batches';
+import { useCarePlanOffer } from '@/features/tasks';
 import { useCommand } from '@/hooks/useCommand';
 
 /** The buttons stay enabled, so that a refused step is explained by its command. */
 export function BatchLifecycleButtons({ batch }: { batch: BatchSummary }): ReactNode {
   const { t } = useTranslation();
   const runCommand = useCommand();
+  const offerCarePlan = useCarePlanOffer();
   const hasLivingPlants = batch.livingCount > 0;
 
   const requestActivation = (): Promise<void> =>
     runCommand((transaction) => activateBatch(transaction, batch.id), {
       message: t('batches.activate.done'),
+      onSuccess: () => offerCarePlan(batch.id),
     });
 
   const requestCropEnd = (): Promise<void> =>

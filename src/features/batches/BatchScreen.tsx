@@ -16,6 +16,7 @@ import { Slot } from '@/components/extensions';
 import { PhotoGallery } from '@/components/records';
 import { deleteBatch } from '@/db/commands/batches';
 import { getBatchDetail, type BatchDetail } from '@/db/queries/batches';
+import { SafetyBanners } from '@/features/safety';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDeleteCommand } from '@/hooks/useDeleteCommand';
@@ -64,6 +65,7 @@ function BatchView({ batch }: { batch: BatchDetail }): ReactNode {
     >
       <ScreenContent>
         <BatchHeader batch={batch} />
+        <SafetyBanners target={{ targetType: 'batch', targetId: batch.id }} />
         {!isEditable && (
           <Banner
             tone="neutral"

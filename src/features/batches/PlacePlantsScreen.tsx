@@ -20,7 +20,11 @@ import {
 import { PlantingFormScreen } from './PlantingFormScreen';
 import { usePlantingSubmission } from './usePlantingSubmission';
 
-function PlacePlantsForm({ batchId, plantId, tunnelId }: RouteParams['PlacePlants'] & { tunnelId: string | null }): ReactNode {
+function PlacePlantsForm({
+  batchId,
+  plantId,
+  tunnelId,
+}: RouteParams['PlacePlants'] & { tunnelId: string | null }): ReactNode {
   const { t } = useTranslation();
   const { data: batch } = useDatabaseQuery(getBatchDetail, batchId);
   const plantCount = plantId ? 1 : (batch?.unplacedCount ?? 0);

@@ -8,6 +8,12 @@ export function normalizeCode(code: string): string {
   return code.trim().replace(/\s+/g, '-').toUpperCase();
 }
 
+/** Returns the normalized `typedCode` if it differs from `currentCode`. A blank keeps the code. */
+export function findChangedCode(currentCode: string, typedCode?: string | null): string | null {
+  const code = normalizeCode(typedCode ?? '');
+  return code === '' || code === currentCode ? null : code;
+}
+
 export function isValidTunnelCode(code: string): boolean {
   return code.length <= MAX_TUNNEL_CODE_LENGTH && TUNNEL_CODE_PATTERN.test(code);
 }
@@ -39,6 +45,12 @@ export function formatBagNumber(position: number): string {
 
 export function formatBagCode(tunnelCode: string, rowIndex: number, position: number): string {
   return `${tunnelCode}-${formatRowCode(rowIndex)}-B${formatBagNumber(position)}`;
+}
+
+/** "T1-R1-B01 – B20" */
+export function formatBagRange(tunnelCode: string, rowIndex: number, firstPosition: number, lastPosition: number): string {
+  const firstCode = formatBagCode(tunnelCode, rowIndex, firstPosition);
+  return firstPosition === lastPosition ? firstCode : `${firstCode} – B${formatBagNumber(lastPosition)}`;
 }
 
 export function formatPlantCode(bagCode: string, seq: number): string {

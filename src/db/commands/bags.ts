@@ -8,7 +8,7 @@ import { assertStepSize } from '@/domain/structure';
 
 import { countRows, getRecord } from '../queries/records';
 import { bags, plants, type Row, type Tunnel } from '../schema';
-import { isLivingPlant, isNotDeleted } from '../sql';
+import { isInList, isLivingPlant, isNotDeleted } from '../sql';
 import type { Db, NewRecord, Transaction } from '../types';
 
 export interface NewBagsInput {
@@ -59,7 +59,7 @@ export async function createBags(
 export async function deleteEmptyBags(
   transaction: Transaction,
   condition: SQL,
-  code: string,
+  code?: string,
 ): Promise<void> {
   const { db } = transaction;
   const matchingBags = db
@@ -71,7 +71,11 @@ export async function deleteEmptyBags(
     plants,
     and(inArray(plants.bagId, matchingBags), isLivingPlant),
   );
-  if (count > 0) throw new RuleError('farm.errors.holdsPlants', { code, count });
+  if (count > 0) {
+    throw code === undefined
+      ? new RuleError('farm.errors.bagsHoldPlants', { count })
+      : new RuleError('farm.errors.holdsPlants', { code, count });
+  }
   await transaction.delete(
     'bag',
     (await matchingBags).map((bag) => bag.id),
@@ -81,4 +85,14 @@ export async function deleteEmptyBags(
 export async function deleteBag(transaction: Transaction, bagId: string): Promise<void> {
   const bag = await getRecord(transaction.db, 'bag', bagId);
   await deleteEmptyBags(transaction, eq(bags.id, bagId), bag.code);
+}
+
+/** Deletes all of `bagIds`, or none if one holds a living plant. */
+export function deleteBags(transaction: Transaction, bagIds: readonly string[]): Promise<void> {
+  const onlyBagId = bagIds.length === 1 ? bagIds[0] : undefined;
+  return onlyBagId ? deleteBag(transaction, onlyBagId) : deleteEmptyBags(transaction, isInList(bags.id, bagIds));
+}
+
+export function setBagVolume(transaction: Transaction, bagIds: readonly string[], volumeMl: number | null): Promise<void> {
+  return transaction.updateMany('bag', bagIds.map((id) => ({ id, volumeMl })));
 }

@@ -2,12 +2,14 @@ import { and, eq, exists, isNotNull, ne, or } from 'drizzle-orm';
 
 import {
   deriveTunnelCode,
+  findChangedCode,
   formatBagCode,
   formatPlantCode,
   isValidTunnelCode,
   MAX_TUNNEL_CODE_LENGTH,
   normalizeCode,
 } from '@/domain/codes';
+import type { PhotoChanges } from '@/domain/photos';
 import { RuleError } from '@/domain/ruleError';
 
 import { getRecord } from '../queries/records';
@@ -15,6 +17,7 @@ import { bags, plants, rows, tunnels } from '../schema';
 import { isNotDeleted } from '../sql';
 import type { Db, RecordFields, Transaction } from '../types';
 import { deleteEmptyBags } from './bags';
+import { savePhotoChanges } from './photos';
 
 export interface TunnelInput extends Omit<RecordFields<'tunnel'>, 'code'> {
   /** Derived from `name` when empty. */
@@ -87,10 +90,22 @@ export async function updateTunnel(
   input: TunnelInput,
 ): Promise<void> {
   const tunnel = await getRecord(transaction.db, 'tunnel', tunnelId);
-  const keepsCode = !input.code || normalizeCode(input.code) === tunnel.code;
+  const keepsCode = findChangedCode(tunnel.code, input.code) === null;
   const code = keepsCode ? tunnel.code : await resolveTunnelCode(transaction.db, input, tunnelId);
   await transaction.update('tunnel', tunnelId, { ...input, code });
   if (!keepsCode) await recodeBagsAndPlants(transaction, tunnelId, code);
+}
+
+/** Updates `tunnelId`, or creates a tunnel without it, together with its photos. */
+export async function saveTunnel(
+  transaction: Transaction,
+  { photos, ...input }: TunnelInput & { photos: PhotoChanges },
+  tunnelId?: string,
+): Promise<string> {
+  if (tunnelId !== undefined) await updateTunnel(transaction, tunnelId, input);
+  const ownerId = tunnelId ?? (await createTunnel(transaction, input));
+  await savePhotoChanges(transaction, { ownerType: 'tunnel', ownerId }, photos);
+  return ownerId;
 }
 
 export async function deleteTunnel(transaction: Transaction, tunnelId: string): Promise<void> {

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, ListRow, ProgressRing, SummaryCard } from '@/components/common';
+import { CropPicture } from '@/components/drawings';
+import type { TunnelSummary } from '@/db/queries/tunnels';
+import { countEmptyBags } from '@/domain/bagGrid';
+import { SafetyBanners } from '@/features/safety';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useToday } from '@/hooks/useClock';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinParts } from '@/i18n/formatters';
+
+import { describeDimensions, describeGrowth, describeOccupancy } from './descriptions';
+import { TunnelShortcuts } from './TunnelShortcuts';
+
+/** The part of the tunnel screen above its rows. */
+export function TunnelOverview({ tunnel }: { tunnel: TunnelSummary }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const formatters = useFormatters();
+  const today = useToday();
+  const { id: tunnelId, bagCount, plantedBagCount, plantCount, needCareCount } = tunnel;
+  const plantedRatio = plantedBagCount / bagCount;
+  const emptyBagCount = countEmptyBags(tunnel);
+  return (
+    <>
+      <SafetyBanners target={{ targetType: 'tunnel', targetId: tunnelId }} />
+      {tunnel.deleted && (
+        <Banner
+          tone="warning"
+          icon="call-split"
+          title={t('farm.tunnel.deleted.title')}
+          message={t('farm.tunnel.deleted.message')}
+        />
+      )}
+      <SummaryCard
+        label={joinParts(t('common.tunnel'), describeDimensions(formatters, tunnel))}
+        value={t('common.plantCount', { count: plantCount })}
+        caption={joinParts(
+          describeOccupancy(t, tunnel),
+          needCareCount > 0 && t('farm.needCare', { count: needCareCount }),
+        )}
+        trailing={
+          bagCount > 0 && (
+            <ProgressRing isOnGradient size={72} ratio={plantedRatio} label={formatters.formatPercent(plantedRatio)} />
+          )
+        }
+      />
+      <TunnelShortcuts tunnelId={tunnelId} />
+      {tunnel.batches.map((batch) => (
+        <ListRow
+          key={batch.id}
+          leading={<CropPicture illustration={batch.illustration} />}
+          title={batch.name ?? t('common.batch')}
+          subtitle={joinParts(t('common.plantCount', { count: batch.plantCount }), describeGrowth(t, batch, today)?.text)}
+          onPress={() => navigation.navigate('Batch', { batchId: batch.id })}
+        />
+      ))}
+      {emptyBagCount > 0 && (
+        <Banner
+          tone="primary"
+          icon="sprout"
+          title={t('farm.plantEmptyBags', { count: emptyBagCount })}
+          onPress={() => navigation.navigate('AssignBags', { tunnelId })}
+        />
+      )}
+    </>
+  );
+}

@@ -48,9 +48,16 @@ export function formatBagCode(tunnelCode: string, rowIndex: number, position: nu
 }
 
 /** "T1-R1-B01 – B20" */
-export function formatBagRange(tunnelCode: string, rowIndex: number, firstPosition: number, lastPosition: number): string {
+export function formatBagRange(
+  tunnelCode: string,
+  rowIndex: number,
+  firstPosition: number,
+  lastPosition: number,
+): string {
   const firstCode = formatBagCode(tunnelCode, rowIndex, firstPosition);
-  return firstPosition === lastPosition ? firstCode : `${firstCode} – B${formatBagNumber(lastPosition)}`;
+  return firstPosition === lastPosition
+    ? firstCode
+    : `${firstCode} – B${formatBagNumber(lastPosition)}`;
 }
 
 export function formatPlantCode(bagCode: string, seq: number): string {

@@ -90,9 +90,18 @@ export async function deleteBag(transaction: Transaction, bagId: string): Promis
 /** Deletes all of `bagIds`, or none if one holds a living plant. */
 export function deleteBags(transaction: Transaction, bagIds: readonly string[]): Promise<void> {
   const onlyBagId = bagIds.length === 1 ? bagIds[0] : undefined;
-  return onlyBagId ? deleteBag(transaction, onlyBagId) : deleteEmptyBags(transaction, isInList(bags.id, bagIds));
+  return onlyBagId
+    ? deleteBag(transaction, onlyBagId)
+    : deleteEmptyBags(transaction, isInList(bags.id, bagIds));
 }
 
-export function setBagVolume(transaction: Transaction, bagIds: readonly string[], volumeMl: number | null): Promise<void> {
-  return transaction.updateMany('bag', bagIds.map((id) => ({ id, volumeMl })));
+export function setBagVolume(
+  transaction: Transaction,
+  bagIds: readonly string[],
+  volumeMl: number | null,
+): Promise<void> {
+  return transaction.updateMany(
+    'bag',
+    bagIds.map((id) => ({ id, volumeMl })),
+  );
 }

@@ -56,7 +56,11 @@ export async function createRows(transaction: Transaction, input: NewRowsInput):
   return rowIds;
 }
 
-export async function setRowSpacing(transaction: Transaction, rowId: string, bagSpacingMm: number | null): Promise<void> {
+export async function setRowSpacing(
+  transaction: Transaction,
+  rowId: string,
+  bagSpacingMm: number | null,
+): Promise<void> {
   const row = await getRecord(transaction.db, 'row', rowId);
   await transaction.update('row', row.id, { bagSpacingMm });
 }

@@ -42,7 +42,10 @@ async function listLivingTunnelPlants(db: Db, tunnelId: string): Promise<PlacedP
 /** Lists the dead plants of batches that are not completed, oldest first. */
 function listDeadTunnelPlants(db: Db, tunnelId: string): Promise<PlacedPlant[]> {
   const { id, bagId, batchId, stage, health } = plants;
-  const openBatches = db.select({ id: batches.id }).from(batches).where(ne(batches.status, 'completed'));
+  const openBatches = db
+    .select({ id: batches.id })
+    .from(batches)
+    .where(ne(batches.status, 'completed'));
   return db
     .select({ id, bagId, batchId, stage, health })
     .from(plants)

@@ -28,7 +28,12 @@ export interface BagVolume {
 export async function getRowDetail(db: Db, rowId: string): Promise<RowDetail> {
   const row = await getRecord(db, 'row', rowId);
   const isInRow = and(eq(bags.rowId, rowId), isNotDeleted(bags));
-  const [lastBag] = await db.select().from(bags).where(isInRow).orderBy(desc(bags.position)).limit(1);
+  const [lastBag] = await db
+    .select()
+    .from(bags)
+    .where(isInRow)
+    .orderBy(desc(bags.position))
+    .limit(1);
   return {
     ...row,
     tunnel: await getRecord(db, 'tunnel', row.tunnelId),
@@ -51,7 +56,10 @@ export async function getNewRowContext(db: Db, tunnelId: string): Promise<NewRow
 }
 
 /** Lists the distinct volumes of `bagIds`, and refuses when none of the bags exists. */
-export async function listBagVolumes(db: Db, bagIds: string[]): Promise<[BagVolume, ...BagVolume[]]> {
+export async function listBagVolumes(
+  db: Db,
+  bagIds: string[],
+): Promise<[BagVolume, ...BagVolume[]]> {
   const [first, ...others] = await db
     .select({ code: bags.code, volumeMl: bags.volumeMl })
     .from(bags)

@@ -1,4 +1,15 @@
-import { and, count, countDistinct, eq, exists, getTableColumns, min, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  countDistinct,
+  eq,
+  exists,
+  getTableColumns,
+  min,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 
 import { countPlants, type Occupancy } from '@/domain/bagGrid';
 import { groupBy, sumBy } from '@/domain/collections';

@@ -27,7 +27,11 @@ export function FarmScreen(): ReactNode {
       isTab
       title={t('farm.title')}
       actions={[
-        { icon: 'magnify', label: t('common.search'), onPress: () => navigation.navigate('Search') },
+        {
+          icon: 'magnify',
+          label: t('common.search'),
+          onPress: () => navigation.navigate('Search'),
+        },
         { icon: 'plus', label: t(addLabelKey), onPress: () => navigation.navigate(formRoute) },
       ]}
     >

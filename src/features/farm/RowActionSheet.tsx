@@ -19,9 +19,22 @@ export function RowActionSheet({ tunnelId, row, ...sheet }: RowActionSheetProps)
       {...sheet}
       title={t('farm.rows.name', { index: row.index })}
       actions={[
-        { icon: 'plus', label: t('farm.bags.add'), onPress: () => navigation.navigate('AddBags', { rowId: row.id }) },
-        bagIds.length > 0 && { icon: 'qrcode', label: t('farm.printLabels'), onPress: () => navigation.navigate('Labels', { tunnelId, bagIds }) },
-        { icon: 'pencil-outline', label: t('farm.rows.edit'), description: t('farm.rows.editHint'), onPress: () => navigation.navigate('RowForm', { rowId: row.id }) },
+        {
+          icon: 'plus',
+          label: t('farm.bags.add'),
+          onPress: () => navigation.navigate('AddBags', { rowId: row.id }),
+        },
+        bagIds.length > 0 && {
+          icon: 'qrcode',
+          label: t('farm.printLabels'),
+          onPress: () => navigation.navigate('Labels', { tunnelId, bagIds }),
+        },
+        {
+          icon: 'pencil-outline',
+          label: t('farm.rows.edit'),
+          description: t('farm.rows.editHint'),
+          onPress: () => navigation.navigate('RowForm', { rowId: row.id }),
+        },
       ]}
     />
   );

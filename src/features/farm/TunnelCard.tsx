@@ -6,6 +6,7 @@ import { Badge, Card, ProgressRing, Text } from '@/components/common';
 import { CropPicture, SceneDrawing } from '@/components/drawings';
 import { SyncMark } from '@/components/records';
 import type { TunnelSummary } from '@/db/queries/tunnels';
+import { NoEntryBadge } from '@/features/safety';
 import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatTunnelName, joinParts } from '@/i18n/formatters';
@@ -24,7 +25,7 @@ interface TunnelCardProps {
 /** Shows the most urgent fact about the tunnel. */
 function StatusBadge({ tunnel, isClosed }: Omit<TunnelCardProps, 'onPress'>): ReactNode {
   const { t } = useTranslation();
-  if (isClosed) return <Badge tone="error" icon="hand-back-right" label={t('safety.noEntry')} />;
+  if (isClosed) return <NoEntryBadge target={{ targetType: 'tunnel', targetId: tunnel.id }} />;
   if (tunnel.deleted) return <Badge tone="warning" icon="call-split" label={t('common.deleted')} />;
   if (tunnel.needCareCount > 0) return <CareBadge count={tunnel.needCareCount} />;
   if (tunnel.plantCount === 0) return null;
@@ -52,12 +53,18 @@ export function TunnelCard({ tunnel, isClosed, onPress }: TunnelCardProps): Reac
         )}
         <View className="flex-1">
           <View className="flex-row items-center gap-1.5">
-            <Text variant="strong" className="shrink">{formatTunnelName(tunnel)}</Text>
+            <Text variant="strong" className="shrink">
+              {formatTunnelName(tunnel)}
+            </Text>
             <SyncMark recordId={tunnel.id} />
           </View>
-          <Text variant="caption" color="muted">{mainBatch ? batchText : t('farm.notPlanted')}</Text>
+          <Text variant="caption" color="muted">
+            {mainBatch ? batchText : t('farm.notPlanted')}
+          </Text>
         </View>
-        {growth && <ProgressRing ratio={growth.ratio} label={formatters.formatPercent(growth.ratio)} />}
+        {growth && (
+          <ProgressRing ratio={growth.ratio} label={formatters.formatPercent(growth.ratio)} />
+        )}
       </View>
       <OccupancyBar occupancy={tunnel} />
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">

@@ -45,7 +45,10 @@ export function TunnelList(): ReactNode {
               scene="tunnel"
               title={t('farm.empty.title')}
               message={t('farm.empty.message')}
-              action={{ label: t('common.addTunnel'), onPress: () => navigation.navigate('TunnelForm') }}
+              action={{
+                label: t('common.addTunnel'),
+                onPress: () => navigation.navigate('TunnelForm'),
+              }}
             />
           }
           renderItem={(tunnel) => (

@@ -43,7 +43,12 @@ export function TunnelOverview({ tunnel }: { tunnel: TunnelSummary }): ReactNode
         )}
         trailing={
           bagCount > 0 && (
-            <ProgressRing isOnGradient size={72} ratio={plantedRatio} label={formatters.formatPercent(plantedRatio)} />
+            <ProgressRing
+              isOnGradient
+              size={72}
+              ratio={plantedRatio}
+              label={formatters.formatPercent(plantedRatio)}
+            />
           )
         }
       />
@@ -53,7 +58,10 @@ export function TunnelOverview({ tunnel }: { tunnel: TunnelSummary }): ReactNode
           key={batch.id}
           leading={<CropPicture illustration={batch.illustration} />}
           title={batch.name ?? t('common.batch')}
-          subtitle={joinParts(t('common.plantCount', { count: batch.plantCount }), describeGrowth(t, batch, today)?.text)}
+          subtitle={joinParts(
+            t('common.plantCount', { count: batch.plantCount }),
+            describeGrowth(t, batch, today)?.text,
+          )}
           onPress={() => navigation.navigate('Batch', { batchId: batch.id })}
         />
       ))}

@@ -1,7 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, ItemList, QueryScreen, Screen, ScreenFooter, Section } from '@/components/common';
+import {
+  Button,
+  EmptyState,
+  ItemList,
+  QueryScreen,
+  Screen,
+  ScreenFooter,
+  Section,
+} from '@/components/common';
 import { Slot } from '@/components/extensions';
 import { PhotoGallery } from '@/components/records';
 import { getTunnelLayout, type TunnelLayout } from '@/db/queries/bagGrid';
@@ -21,7 +29,10 @@ function TunnelDetail({ tunnel, rows }: TunnelLayout): ReactNode {
   const rowSheet = useDisclosure();
   const [sheetRow, setSheetRow] = useState<GridRow>();
   const tunnelId = tunnel.id;
-  const addRowsAction = { label: t('farm.rows.add'), onPress: () => navigation.navigate('AddRows', { tunnelId }) };
+  const addRowsAction = {
+    label: t('farm.rows.add'),
+    onPress: () => navigation.navigate('AddRows', { tunnelId }),
+  };
 
   function openRowSheet(row: GridRow): void {
     setSheetRow(row);
@@ -45,11 +56,19 @@ function TunnelDetail({ tunnel, rows }: TunnelLayout): ReactNode {
         header={
           <>
             <TunnelOverview tunnel={tunnel} />
-            {rows.length > 0 && <Section title={t('farm.rows.title')} action={!tunnel.deleted && addRowsAction} />}
+            {rows.length > 0 && (
+              <Section title={t('farm.rows.title')} action={!tunnel.deleted && addRowsAction} />
+            )}
           </>
         }
         empty={
-          <EmptyState isCompact scene="tunnel" title={t('farm.rows.empty.title')} message={t('farm.rows.empty.message')} action={addRowsAction} />
+          <EmptyState
+            isCompact
+            scene="tunnel"
+            title={t('farm.rows.empty.title')}
+            message={t('farm.rows.empty.message')}
+            action={addRowsAction}
+          />
         }
         renderItem={(row) => (
           <RowCard
@@ -72,7 +91,11 @@ function TunnelDetail({ tunnel, rows }: TunnelLayout): ReactNode {
       />
       {tunnel.bagCount > 0 && (
         <ScreenFooter>
-          <Button icon="view-grid-outline" label={t('farm.tunnel.openGrid')} onPress={() => navigation.navigate('BagGrid', { tunnelId })} />
+          <Button
+            icon="view-grid-outline"
+            label={t('farm.tunnel.openGrid')}
+            onPress={() => navigation.navigate('BagGrid', { tunnelId })}
+          />
         </ScreenFooter>
       )}
       {sheetRow && <RowActionSheet {...rowSheet} row={sheetRow} tunnelId={tunnelId} />}

@@ -9,7 +9,10 @@ import type { Formatters } from '@/i18n/formatters';
 import type { CalendarDate } from '@/types/records';
 
 /** "30 × 10 m", or the one dimension that is known. */
-export function describeDimensions(formatters: Formatters, { lengthMm, widthMm }: Tunnel): string | null {
+export function describeDimensions(
+  formatters: Formatters,
+  { lengthMm, widthMm }: Tunnel,
+): string | null {
   if (lengthMm !== null && widthMm !== null) {
     const length = toInputText(lengthMm, MM_PER_LENGTH_UNIT[formatters.lengthUnits.long]);
     return `${length} × ${formatters.formatLength(widthMm, 'long')}`;
@@ -20,7 +23,9 @@ export function describeDimensions(formatters: Formatters, { lengthMm, widthMm }
 
 /** "468 of 480 bags" */
 export function describeOccupancy(t: Translate, { bagCount, plantedBagCount }: Occupancy): string {
-  return bagCount === 0 ? t('farm.noBags') : t('farm.occupancy', { plantedBagCount, count: bagCount });
+  return bagCount === 0
+    ? t('farm.noBags')
+    : t('farm.occupancy', { plantedBagCount, count: bagCount });
 }
 
 /** "Day 54 of 75" and its ratio, or null until the batch's crop has synced. */

@@ -1,3 +1,7 @@
 import type { Feature } from '@/components/extensions';
 
-export const searchFeature: Feature = {};
+import { SearchScreen } from './SearchScreen';
+
+export const searchFeature: Feature = {
+  sharedScreens: { Search: SearchScreen },
+};

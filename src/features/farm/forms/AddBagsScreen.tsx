@@ -26,7 +26,8 @@ function AddBagsForm({ row }: { row: RowDetail }): ReactNode {
     }),
   );
   const submission = useSubmission(form, {
-    save: (input) => database.write((transaction) => createBags(transaction, { ...input, rowId: row.id })),
+    save: (input) =>
+      database.write((transaction) => createBags(transaction, { ...input, rowId: row.id })),
     message: (bagIds) => t('farm.bags.added', { count: bagIds.length }),
   });
   const { control } = form;
@@ -41,10 +42,24 @@ function AddBagsForm({ row }: { row: RowDetail }): ReactNode {
     >
       <RowHeading row={row} />
       <FieldRow>
-        <FormNumberField control={control} name="bagCount" inputMode="numeric" label={t('farm.bags.count')} />
-        <FormNumberField control={control} name="volumeMl" label={t('farm.bags.volume')} suffix={VOLUME_INPUT.unit} />
+        <FormNumberField
+          control={control}
+          name="bagCount"
+          inputMode="numeric"
+          label={t('farm.bags.count')}
+        />
+        <FormNumberField
+          control={control}
+          name="volumeMl"
+          label={t('farm.bags.volume')}
+          suffix={VOLUME_INPUT.unit}
+        />
       </FieldRow>
-      <CapacityNotice lengthMm={row.tunnel.lengthMm} spacingMm={row.bagSpacingMm} bagCount={totalCount} />
+      <CapacityNotice
+        lengthMm={row.tunnel.lengthMm}
+        spacingMm={row.bagSpacingMm}
+        bagCount={totalCount}
+      />
     </FormScreen>
   );
 }

@@ -33,11 +33,15 @@ function AddRowsForm({ tunnel, lastRow }: NewRowContext): ReactNode {
     }),
   );
   const submission = useSubmission(form, {
-    save: (input) => database.write((transaction) => createRows(transaction, { ...input, tunnelId: tunnel.id })),
+    save: (input) =>
+      database.write((transaction) => createRows(transaction, { ...input, tunnelId: tunnel.id })),
     message: (rowIds) => t('farm.rows.added', { count: rowIds.length }),
   });
   const { control } = form;
-  const [rowCountText, bagsPerRowText, spacingText] = useWatch({ control, name: ['rowCount', 'bagsPerRow', 'bagSpacingMm'] });
+  const [rowCountText, bagsPerRowText, spacingText] = useWatch({
+    control,
+    name: ['rowCount', 'bagsPerRow', 'bagSpacingMm'],
+  });
   const bagsPerRow = readTypedNumber(t, bagsPerRowText) ?? 0;
   const bagCount = bagsPerRow * (readTypedNumber(t, rowCountText) ?? 0);
 
@@ -45,15 +49,42 @@ function AddRowsForm({ tunnel, lastRow }: NewRowContext): ReactNode {
     <FormScreen
       title={t('farm.rows.add')}
       submission={submission}
-      summary={bagCount > 0 ? t('farm.rows.summary', { count: bagCount, code: tunnel.code }) : undefined}
+      summary={
+        bagCount > 0 ? t('farm.rows.summary', { count: bagCount, code: tunnel.code }) : undefined
+      }
     >
-      <FormNumberField control={control} name="rowCount" inputMode="numeric" label={t('farm.rows.count')} />
-      <FormNumberField control={control} name="bagsPerRow" inputMode="numeric" label={t('farm.rows.bagsPerRow')} hint={t('farm.rows.bagsPerRowHint')} />
+      <FormNumberField
+        control={control}
+        name="rowCount"
+        inputMode="numeric"
+        label={t('farm.rows.count')}
+      />
+      <FormNumberField
+        control={control}
+        name="bagsPerRow"
+        inputMode="numeric"
+        label={t('farm.rows.bagsPerRow')}
+        hint={t('farm.rows.bagsPerRowHint')}
+      />
       <FieldRow>
-        <FormNumberField control={control} name="bagSpacingMm" label={t('farm.rows.spacing')} suffix={spacing.unit} />
-        <FormNumberField control={control} name="volumeMl" label={t('farm.bags.volume')} suffix={VOLUME_INPUT.unit} />
+        <FormNumberField
+          control={control}
+          name="bagSpacingMm"
+          label={t('farm.rows.spacing')}
+          suffix={spacing.unit}
+        />
+        <FormNumberField
+          control={control}
+          name="volumeMl"
+          label={t('farm.bags.volume')}
+          suffix={VOLUME_INPUT.unit}
+        />
       </FieldRow>
-      <CapacityNotice lengthMm={tunnel.lengthMm} spacingMm={readTypedNumber(t, spacingText, spacing)} bagCount={bagsPerRow} />
+      <CapacityNotice
+        lengthMm={tunnel.lengthMm}
+        spacingMm={readTypedNumber(t, spacingText, spacing)}
+        bagCount={bagsPerRow}
+      />
     </FormScreen>
   );
 }

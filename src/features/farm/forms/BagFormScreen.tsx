@@ -21,14 +21,18 @@ function BagForm({ bagIds, volumes }: BagFormProps): ReactNode {
   const { t } = useTranslation();
   const database = useDatabase();
   const isMixed = volumes.length > 1;
-  const name = bagIds.length === 1 ? volumes[0].code : t('common.bagCount', { count: bagIds.length });
+  const name =
+    bagIds.length === 1 ? volumes[0].code : t('common.bagCount', { count: bagIds.length });
   const form = useValidatedForm<{ volumeMl: string }, { volumeMl: number | null }>(
     { volumeMl: isMixed ? '' : toInputText(volumes[0].volumeMl, VOLUME_INPUT.scale) },
     // Mixed volumes start blank, and saving that would erase them all.
-    (rules) => ({ volumeMl: isMixed ? rules.requiredNumber(VOLUME_INPUT) : rules.optionalNumber(VOLUME_INPUT) }),
+    (rules) => ({
+      volumeMl: isMixed ? rules.requiredNumber(VOLUME_INPUT) : rules.optionalNumber(VOLUME_INPUT),
+    }),
   );
   const submission = useSubmission(form, {
-    save: ({ volumeMl }) => database.write((transaction) => setBagVolume(transaction, bagIds, volumeMl)),
+    save: ({ volumeMl }) =>
+      database.write((transaction) => setBagVolume(transaction, bagIds, volumeMl)),
   });
 
   return (

@@ -30,5 +30,12 @@ export function CapacityNotice({ lengthMm, spacingMm, bagCount }: CapacityNotice
     spacing: formatLength(spacingMm, 'short'),
   });
   if (bagCount <= capacity) return <Banner tone="primary" icon="ruler" title={capacityText} />;
-  return <Banner tone="warning" icon="alert" title={t('farm.capacity.exceeded', { count: bagCount - capacity })} message={capacityText} />;
+  return (
+    <Banner
+      tone="warning"
+      icon="alert"
+      title={t('farm.capacity.exceeded', { count: bagCount - capacity })}
+      message={capacityText}
+    />
+  );
 }

@@ -19,11 +19,15 @@ function RowForm({ row }: { row: RowDetail }): ReactNode {
   const { t } = useTranslation();
   const database = useDatabase();
   const spacing = useLengthInput('short');
-  const form = useValidatedForm({ bagSpacingMm: toInputText(row.bagSpacingMm, spacing.scale) }, (rules) => ({
-    bagSpacingMm: rules.optionalNumber(spacing),
-  }));
+  const form = useValidatedForm(
+    { bagSpacingMm: toInputText(row.bagSpacingMm, spacing.scale) },
+    (rules) => ({
+      bagSpacingMm: rules.optionalNumber(spacing),
+    }),
+  );
   const submission = useSubmission(form, {
-    save: ({ bagSpacingMm }) => database.write((transaction) => setRowSpacing(transaction, row.id, bagSpacingMm)),
+    save: ({ bagSpacingMm }) =>
+      database.write((transaction) => setRowSpacing(transaction, row.id, bagSpacingMm)),
   });
   const { control } = form;
   const spacingMm = readTypedNumber(t, useWatch({ control, name: 'bagSpacingMm' }), spacing);
@@ -39,8 +43,17 @@ function RowForm({ row }: { row: RowDetail }): ReactNode {
       }}
     >
       <RowHeading row={row} />
-      <FormNumberField control={control} name="bagSpacingMm" label={t('farm.rows.spacing')} suffix={spacing.unit} />
-      <CapacityNotice lengthMm={row.tunnel.lengthMm} spacingMm={spacingMm} bagCount={row.bagCount} />
+      <FormNumberField
+        control={control}
+        name="bagSpacingMm"
+        label={t('farm.rows.spacing')}
+        suffix={spacing.unit}
+      />
+      <CapacityNotice
+        lengthMm={row.tunnel.lengthMm}
+        spacingMm={spacingMm}
+        bagCount={row.bagCount}
+      />
     </FormScreen>
   );
 }

@@ -12,7 +12,10 @@ export function RowHeading({ row }: { row: RowDetail }): ReactNode {
     <ListRow
       icon="greenhouse"
       title={t('farm.rows.name', { index: row.index })}
-      subtitle={joinParts(formatTunnelName(row.tunnel), t('common.bagCount', { count: row.bagCount }))}
+      subtitle={joinParts(
+        formatTunnelName(row.tunnel),
+        t('common.bagCount', { count: row.bagCount }),
+      )}
     />
   );
 }

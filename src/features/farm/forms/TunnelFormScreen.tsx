@@ -2,7 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Collapsible, FieldRow } from '@/components/common';
-import { FormNumberField, FormScreen, FormTextField, RecordLoader, useSubmission, useValidatedForm } from '@/components/forms';
+import {
+  FormNumberField,
+  FormScreen,
+  FormTextField,
+  RecordLoader,
+  useSubmission,
+  useValidatedForm,
+} from '@/components/forms';
 import { FormPhotoField } from '@/components/records';
 import { deleteTunnel, saveTunnel } from '@/db/commands/tunnels';
 import type { Tunnel } from '@/db/schema';
@@ -22,7 +29,11 @@ interface TunnelFormProps {
   returnsToCaller: boolean;
 }
 
-function getRecodeConfirmation(t: Translate, tunnel: Tunnel | null, typedCode: string | null): Confirmation | undefined {
+function getRecodeConfirmation(
+  t: Translate,
+  tunnel: Tunnel | null,
+  typedCode: string | null,
+): Confirmation | undefined {
   const newCode = tunnel && findChangedCode(tunnel.code, typedCode);
   if (!newCode) return undefined;
   return {
@@ -79,10 +90,25 @@ function TunnelForm({ tunnel, returnsToCaller }: TunnelFormProps): ReactNode {
         }
       }
     >
-      <FormTextField control={control} name="name" label={t('common.name')} placeholder={t('farm.tunnel.nameExample')} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        placeholder={t('farm.tunnel.nameExample')}
+      />
       <FieldRow>
-        <FormNumberField control={control} name="lengthMm" label={t('farm.tunnel.length')} suffix={length.unit} />
-        <FormNumberField control={control} name="widthMm" label={t('farm.tunnel.width')} suffix={length.unit} />
+        <FormNumberField
+          control={control}
+          name="lengthMm"
+          label={t('farm.tunnel.length')}
+          suffix={length.unit}
+        />
+        <FormNumberField
+          control={control}
+          name="widthMm"
+          label={t('farm.tunnel.width')}
+          suffix={length.unit}
+        />
       </FieldRow>
       <Collapsible
         title={t('common.moreDetails')}

@@ -11,7 +11,12 @@ export interface MeasurementInput extends NumberOptions {
 
 const MAX_TYPED_LENGTH = 10_000;
 
-export const VOLUME_INPUT: MeasurementInput = { unit: 'L', scale: ML_PER_LITRE, isPositive: true, max: 1000 };
+export const VOLUME_INPUT: MeasurementInput = {
+  unit: 'L',
+  scale: ML_PER_LITRE,
+  isPositive: true,
+  max: 1000,
+};
 
 /** Follows the phone's units setting. */
 export function useLengthInput(size: keyof LengthUnits): MeasurementInput {
@@ -20,7 +25,11 @@ export function useLengthInput(size: keyof LengthUnits): MeasurementInput {
 }
 
 /** Returns the stored value of a field that is being typed, or null while it is not valid. */
-export function readTypedNumber(t: Translate, input: string, options?: NumberOptions): number | null {
+export function readTypedNumber(
+  t: Translate,
+  input: string,
+  options?: NumberOptions,
+): number | null {
   try {
     return parseNumberField(t, input, options);
   } catch (error) {

@@ -32,7 +32,8 @@ function getSurface(
   colors: Colors,
   { isSelected, appearance }: BagCellProps,
 ): { icon: IconName; color: string; backgroundColor: string } {
-  if (isSelected) return { icon: 'check', color: colors.onPrimary, backgroundColor: colors.primary };
+  if (isSelected)
+    return { icon: 'check', color: colors.onPrimary, backgroundColor: colors.primary };
   return appearance ?? { icon: 'plus', color: colors.muted, backgroundColor: colors.background };
 }
 
@@ -50,7 +51,13 @@ export const BagCell = memo(function BagCell(props: BagCellProps): ReactNode {
       className="p-1 active:opacity-60"
       style={{ width }}
     >
-      <View style={[styles.surface, !appearance && !isSelected && styles.empty, { backgroundColor, borderColor: color }]}>
+      <View
+        style={[
+          styles.surface,
+          !appearance && !isSelected && styles.empty,
+          { backgroundColor, borderColor: color },
+        ]}
+      >
         <MaterialCommunityIcons aria-hidden name={icon} size={20} color={color} />
       </View>
       {hasCareMark && (

@@ -25,16 +25,24 @@ interface BagGridProps {
 const LEADING_CELL_COUNT = 2;
 
 /** The tunnel from above: a column for each row, and a line for each bag number. */
-export function BagGrid({ tunnelCode, rows, coloring, selection, initialBag }: BagGridProps): ReactNode {
+export function BagGrid({
+  tunnelCode,
+  rows,
+  coloring,
+  selection,
+  initialBag,
+}: BagGridProps): ReactNode {
   const scrollViewRef = useRef<Animated.ScrollView>(null);
   const { columns, onScroll } = useColumnScroll(rows);
   const lines = useMemo(() => buildGridLines(rows.flatMap((row) => row.bags)), [rows]);
-  const initialLineIndex = lines.findIndex((line) => line.position === initialBag?.position) - LEADING_CELL_COUNT;
+  const initialLineIndex =
+    lines.findIndex((line) => line.position === initialBag?.position) - LEADING_CELL_COUNT;
   const width = NUMBER_COLUMN_WIDTH + rows.length * columns.columnWidth + END_PADDING;
 
   function scrollToInitialColumn(): void {
     const index = rows.findIndex((row) => row.index === initialBag?.rowIndex) - LEADING_CELL_COUNT;
-    if (index > 0) scrollViewRef.current?.scrollTo({ x: index * columns.columnWidth, animated: false });
+    if (index > 0)
+      scrollViewRef.current?.scrollTo({ x: index * columns.columnWidth, animated: false });
   }
 
   return (
@@ -53,7 +61,13 @@ export function BagGrid({ tunnelCode, rows, coloring, selection, initialBag }: B
           data={lines}
           keyExtractor={(line) => String(line.position)}
           renderItem={({ item: line }) => (
-            <BagLine line={line} tunnelCode={tunnelCode} columns={columns} coloring={coloring} selection={selection} />
+            <BagLine
+              line={line}
+              tunnelCode={tunnelCode}
+              columns={columns}
+              coloring={coloring}
+              selection={selection}
+            />
           )}
           initialScrollIndex={initialLineIndex > 0 ? initialLineIndex : undefined}
           onLoad={scrollToInitialColumn}

@@ -20,10 +20,16 @@ import { SelectSheet } from './SelectSheet';
 import { useBagSelection } from './useBagSelection';
 
 function listRequestedBags(rows: GridRow[], { rowId, bagId }: RouteParams['BagGrid']): GridBag[] {
-  return rows.flatMap((row) => row.bags.filter((bag) => (bagId ? bag.id === bagId : row.id === rowId)));
+  return rows.flatMap((row) =>
+    row.bags.filter((bag) => (bagId ? bag.id === bagId : row.id === rowId)),
+  );
 }
 
-function TunnelGrid({ tunnel, rows, initialBags }: TunnelLayout & { initialBags: GridBag[] }): ReactNode {
+function TunnelGrid({
+  tunnel,
+  rows,
+  initialBags,
+}: TunnelLayout & { initialBags: GridBag[] }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const selectSheet = useDisclosure();
@@ -38,7 +44,13 @@ function TunnelGrid({ tunnel, rows, initialBags }: TunnelLayout & { initialBags:
   return (
     <Screen
       title={formatTunnelName(tunnel)}
-      actions={[{ icon: 'checkbox-multiple-marked-outline', label: t('farm.select.title'), onPress: selectSheet.onOpen }]}
+      actions={[
+        {
+          icon: 'checkbox-multiple-marked-outline',
+          label: t('farm.select.title'),
+          onPress: selectSheet.onOpen,
+        },
+      ]}
     >
       <View className="gap-2.5 px-4">
         <SegmentedControl
@@ -49,14 +61,28 @@ function TunnelGrid({ tunnel, rows, initialBags }: TunnelLayout & { initialBags:
         />
         <GridLegend coloring={coloring} bags={bags} />
       </View>
-      <BagGrid tunnelCode={tunnel.code} rows={rows} coloring={coloring} selection={selection} initialBag={initialBags[0]} />
+      <BagGrid
+        tunnelCode={tunnel.code}
+        rows={rows}
+        coloring={coloring}
+        selection={selection}
+        initialBag={initialBags[0]}
+      />
       <SelectionBar tunnel={tunnel} bags={bags} selection={selection} />
-      <SelectSheet {...selectSheet} tunnel={tunnel} bags={bags} onSelect={selection.replaceSelection} />
+      <SelectSheet
+        {...selectSheet}
+        tunnel={tunnel}
+        bags={bags}
+        onSelect={selection.replaceSelection}
+      />
     </Screen>
   );
 }
 
-export function BagGridScreen({ route: { params }, navigation }: ScreenProps<'BagGrid'>): ReactNode {
+export function BagGridScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'BagGrid'>): ReactNode {
   const { t } = useTranslation();
   const { tunnelId } = params;
   const layoutQuery = useDatabaseQuery(getTunnelLayout, tunnelId);
@@ -71,7 +97,10 @@ export function BagGridScreen({ route: { params }, navigation }: ScreenProps<'Ba
               scene="tunnel"
               title={t('farm.noBags')}
               message={t('farm.rows.empty.message')}
-              action={{ label: t('farm.rows.add'), onPress: () => navigation.navigate('AddRows', { tunnelId }) }}
+              action={{
+                label: t('farm.rows.add'),
+                onPress: () => navigation.navigate('AddRows', { tunnelId }),
+              }}
             />
           </Screen>
         )

@@ -20,7 +20,13 @@ interface BagLineProps {
   selection: BagSelection;
 }
 
-export function BagLine({ line, tunnelCode, columns, coloring, selection }: BagLineProps): ReactNode {
+export function BagLine({
+  line,
+  tunnelCode,
+  columns,
+  coloring,
+  selection,
+}: BagLineProps): ReactNode {
   const { t } = useTranslation();
   const emptyLabel = t('farm.grid.emptyBag');
   return (

@@ -17,14 +17,20 @@ export const GridLegend = memo(function GridLegend({ coloring, bags }: GridLegen
   const { formatNumber } = useFormatters();
   return (
     <View className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
-      {listLegendEntries(coloring, bags).map(({ key, label, icon, color, backgroundColor, plantCount }) => (
-        <View key={key} className="max-w-full flex-row items-center gap-1">
-          <View className="rounded-md p-[3px]" style={{ backgroundColor }}>
-            <MaterialCommunityIcons aria-hidden name={icon} size={12} color={color} />
+      {listLegendEntries(coloring, bags).map(
+        ({ key, label, icon, color, backgroundColor, plantCount }) => (
+          <View key={key} className="max-w-full flex-row items-center gap-1">
+            <View className="rounded-md p-[3px]" style={{ backgroundColor }}>
+              <MaterialCommunityIcons aria-hidden name={icon} size={12} color={color} />
+            </View>
+            <Text
+              variant="small"
+              color="muted"
+              className="shrink"
+            >{`${label} ${formatNumber(plantCount)}`}</Text>
           </View>
-          <Text variant="small" color="muted" className="shrink">{`${label} ${formatNumber(plantCount)}`}</Text>
-        </View>
-      ))}
+        ),
+      )}
     </View>
   );
 });

@@ -12,17 +12,28 @@ interface GridStripProps extends PropsWithChildren {
   label?: string;
 }
 
-const LABEL_FRAME = { position: 'absolute', left: 0, width: NUMBER_COLUMN_WIDTH, height: LINE_HEIGHT } as const;
+const LABEL_FRAME = {
+  position: 'absolute',
+  left: 0,
+  width: NUMBER_COLUMN_WIDTH,
+  height: LINE_HEIGHT,
+} as const;
 
 /** One line across the grid. Its `label` stays at the left edge while the cells scroll under it. */
-export function GridStrip({ columns: { paddingLeft, scrollX }, label, children }: GridStripProps): ReactNode {
+export function GridStrip({
+  columns: { paddingLeft, scrollX },
+  label,
+  children,
+}: GridStripProps): ReactNode {
   const stickyStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
   return (
     <View style={{ flexDirection: 'row', height: LINE_HEIGHT, paddingLeft }}>
       {children}
       <Animated.View aria-hidden style={[LABEL_FRAME, stickyStyle]}>
         <View className="flex-1 items-center justify-center bg-background">
-          <Text variant="small" color="muted">{label}</Text>
+          <Text variant="small" color="muted">
+            {label}
+          </Text>
         </View>
       </Animated.View>
     </View>

@@ -19,7 +19,8 @@ export function RowHeaders({ columns, selection }: RowHeadersProps): ReactNode {
   return (
     <GridStrip columns={columns}>
       {columns.rows.map(({ id, index, bags }) => {
-        const isSelected = bags.length > 0 && bags.every((bag) => selection.selectedIds.has(bag.id));
+        const isSelected =
+          bags.length > 0 && bags.every((bag) => selection.selectedIds.has(bag.id));
         return (
           <Pressable
             key={id}
@@ -31,8 +32,12 @@ export function RowHeaders({ columns, selection }: RowHeadersProps): ReactNode {
             className="justify-center px-0.5 active:opacity-60"
             style={{ width: columns.columnWidth }}
           >
-            <View className={`items-center rounded-full py-2 ${isSelected ? 'bg-primaryContainer' : 'bg-background'}`}>
-              <Text variant="label" color={isSelected ? 'primary' : 'muted'}>{formatRowCode(index)}</Text>
+            <View
+              className={`items-center rounded-full py-2 ${isSelected ? 'bg-primaryContainer' : 'bg-background'}`}
+            >
+              <Text variant="label" color={isSelected ? 'primary' : 'muted'}>
+                {formatRowCode(index)}
+              </Text>
             </View>
           </Pressable>
         );

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction, type SheetStateProps } from '@/components/common';
 import type { TunnelSummary } from '@/db/queries/tunnels';
-import { countEmptyBags, hasPlantNeedingCare, isEmptyBag, listBatchBags, type GridBag } from '@/domain/bagGrid';
+import {
+  countEmptyBags,
+  hasPlantNeedingCare,
+  isEmptyBag,
+  listBatchBags,
+  type GridBag,
+} from '@/domain/bagGrid';
 
 interface SelectSheetProps extends SheetStateProps {
   tunnel: TunnelSummary;
@@ -14,14 +20,12 @@ interface SelectSheetProps extends SheetStateProps {
 export function SelectSheet({ tunnel, bags, onSelect, ...sheet }: SelectSheetProps): ReactNode {
   const { t } = useTranslation();
   const emptyBagCount = countEmptyBags(tunnel);
-  const batchActions = tunnel.batches.map(
-    (batch): SheetAction => ({
-      icon: 'sprout',
-      label: batch.name ?? t('common.batch'),
-      description: t('common.plantCount', { count: batch.plantCount }),
-      onPress: () => onSelect(listBatchBags(bags, batch.id)),
-    }),
-  );
+  const batchActions = tunnel.batches.map((batch): SheetAction => ({
+    icon: 'sprout',
+    label: batch.name ?? t('common.batch'),
+    description: t('common.plantCount', { count: batch.plantCount }),
+    onPress: () => onSelect(listBatchBags(bags, batch.id)),
+  }));
   return (
     <ActionSheet
       {...sheet}

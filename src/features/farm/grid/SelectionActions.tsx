@@ -18,12 +18,20 @@ interface SelectionActionsProps {
   onDone: () => void;
 }
 
-function ActionRow({ primary, others }: { primary: Action; others: Required<Action>[] }): ReactNode {
+function ActionRow({
+  primary,
+  others,
+}: {
+  primary: Action;
+  others: Required<Action>[];
+}): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-2">
       <Button {...primary} className="max-w-full grow" />
       <View className="flex-row gap-2">
-        {others.map((action) => <IconButton key={action.icon} {...action} />)}
+        {others.map((action) => (
+          <IconButton key={action.icon} {...action} />
+        ))}
       </View>
     </View>
   );
@@ -37,9 +45,11 @@ export function SelectionActions({ tunnelId, bags, onDone }: SelectionActionsPro
   const moreSheet = useDisclosure();
   const { planting, labels, editing } = useBagActions(tunnelId, bags);
   const plantIds = listLivingPlants(bags).map((plant) => plant.id);
-  const changePlants = (action: PlantAction): Promise<void> => runPlantAction(plantIds, action, onDone);
+  const changePlants = (action: PlantAction): Promise<void> =>
+    runPlantAction(plantIds, action, onDone);
 
-  if (planting && plantIds.length === 0) return <ActionRow primary={planting} others={[labels, editing]} />;
+  if (planting && plantIds.length === 0)
+    return <ActionRow primary={planting} others={[labels, editing]} />;
   return (
     <>
       <ActionRow
@@ -50,18 +60,29 @@ export function SelectionActions({ tunnelId, bags, onDone }: SelectionActionsPro
         }}
         others={[
           { icon: 'heart-pulse', label: t('farm.actions.setHealth'), onPress: healthSheet.onOpen },
-          { icon: 'bug', label: t('farm.actions.reportIssue'), onPress: () => navigation.navigate('HealthIssueForm', { plantIds }) },
+          {
+            icon: 'bug',
+            label: t('farm.actions.reportIssue'),
+            onPress: () => navigation.navigate('HealthIssueForm', { plantIds }),
+          },
           { icon: 'dots-horizontal', label: t('common.moreActions'), onPress: moreSheet.onOpen },
         ]}
       />
-      <HealthSheet {...healthSheet} onChange={(health) => changePlants({ type: 'setHealth', health })} />
+      <HealthSheet
+        {...healthSheet}
+        onChange={(health) => changePlants({ type: 'setHealth', health })}
+      />
       <ActionSheet
         {...moreSheet}
         title={t('common.moreActions')}
         actions={[
           planting,
           labels,
-          { icon: 'arrow-down-circle-outline', label: t('farm.actions.previousStage'), onPress: () => changePlants({ type: 'revertStage' }) },
+          {
+            icon: 'arrow-down-circle-outline',
+            label: t('farm.actions.previousStage'),
+            onPress: () => changePlants({ type: 'revertStage' }),
+          },
           editing,
         ]}
       />

@@ -19,7 +19,11 @@ interface SelectionBarProps {
 }
 
 /** "T1-R3-B07", "80 plants in row 3" or "12 bags" */
-function describeSelection(t: Translate, tunnelCode: string, bags: [GridBag, ...GridBag[]]): string {
+function describeSelection(
+  t: Translate,
+  tunnelCode: string,
+  bags: [GridBag, ...GridBag[]],
+): string {
   const { rowIndex, position } = bags[0];
   if (bags.length === 1) return formatBagCode(tunnelCode, rowIndex, position);
   const count = listLivingPlants(bags).length;
@@ -36,7 +40,9 @@ export function SelectionBar({ tunnel, bags, selection }: SelectionBarProps): Re
   if (!firstBag) {
     return (
       <ScreenFooter>
-        <Text variant="caption" color="muted" className="text-center">{t('farm.select.hint')}</Text>
+        <Text variant="caption" color="muted" className="text-center">
+          {t('farm.select.hint')}
+        </Text>
       </ScreenFooter>
     );
   }
@@ -54,7 +60,11 @@ export function SelectionBar({ tunnel, bags, selection }: SelectionBarProps): Re
       </View>
       {otherBags.length === 0 && <BagContents bag={firstBag} />}
       {range.length > selectedBags.length && (
-        <TextButton icon="select-drag" label={t('farm.select.range', { count: range.length })} onPress={() => replaceSelection(range)} />
+        <TextButton
+          icon="select-drag"
+          label={t('farm.select.range', { count: range.length })}
+          onPress={() => replaceSelection(range)}
+        />
       )}
       <SelectionActions tunnelId={tunnel.id} bags={selectedBags} onDone={clearSelection} />
     </View>

@@ -30,11 +30,24 @@ export interface GridColoring {
   appearances: CellAppearance[];
 }
 
-const BATCH_ICONS: IconName[] = ['circle', 'triangle', 'square', 'star', 'rhombus', 'heart', 'hexagon'];
+const BATCH_ICONS: IconName[] = [
+  'circle',
+  'triangle',
+  'square',
+  'star',
+  'rhombus',
+  'heart',
+  'hexagon',
+];
 const ICON_TEXT_RATIO = 0.3;
 const CELL_BACKGROUND_RATIO = 0.78;
 
-function listCategories(t: Translate, colors: Colors, field: ColorField, batches: TunnelBatch[]): Category[] {
+function listCategories(
+  t: Translate,
+  colors: Colors,
+  field: ColorField,
+  batches: TunnelBatch[],
+): Category[] {
   switch (field) {
     case 'stage':
       return STAGES.map((stage) => ({
@@ -60,7 +73,12 @@ function listCategories(t: Translate, colors: Colors, field: ColorField, batches
   }
 }
 
-export function buildGridColoring(t: Translate, colors: Colors, field: ColorField, batches: TunnelBatch[]): GridColoring {
+export function buildGridColoring(
+  t: Translate,
+  colors: Colors,
+  field: ColorField,
+  batches: TunnelBatch[],
+): GridColoring {
   const appearances = listCategories(t, colors, field, batches).map((category) => ({
     ...category,
     color: mixColors(category.color, colors.text, ICON_TEXT_RATIO),
@@ -70,7 +88,10 @@ export function buildGridColoring(t: Translate, colors: Colors, field: ColorFiel
 }
 
 /** Returns undefined for an empty bag. Only the health colouring shows where a plant died. */
-export function findBagAppearance({ field, appearances }: GridColoring, bag: GridBag): CellAppearance | undefined {
+export function findBagAppearance(
+  { field, appearances }: GridColoring,
+  bag: GridBag,
+): CellAppearance | undefined {
   const state = (field === 'health' && bag.deadPlant) || getBagState(bag);
   return appearances.find(({ key }) => key === state?.[field]);
 }
@@ -83,6 +104,9 @@ export function listLegendEntries(
   const plants = bags.flatMap((bag) => (field === 'health' && bag.deadPlant) || bag.livingPlants);
   const plantsByKey = groupBy(plants, (plant) => plant[field]);
   return appearances
-    .map((appearance) => ({ ...appearance, plantCount: plantsByKey.get(appearance.key)?.length ?? 0 }))
+    .map((appearance) => ({
+      ...appearance,
+      plantCount: plantsByKey.get(appearance.key)?.length ?? 0,
+    }))
     .filter(({ plantCount }) => plantCount > 0);
 }

@@ -21,7 +21,9 @@ export function useBagActions(tunnelId: string, bags: GridBag[]): BagActions {
   return {
     planting: emptyBagIds.length > 0 && {
       icon: 'sprout',
-      label: t(batchId ? 'farm.actions.replant' : 'farm.plantEmptyBags', { count: emptyBagIds.length }),
+      label: t(batchId ? 'farm.actions.replant' : 'farm.plantEmptyBags', {
+        count: emptyBagIds.length,
+      }),
       onPress: () => navigation.navigate('AssignBags', { tunnelId, batchId, bagIds: emptyBagIds }),
     },
     labels: {

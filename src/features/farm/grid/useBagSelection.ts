@@ -21,7 +21,10 @@ function collectIds(bags: GridBag[]): Set<string> {
 /** The callbacks do not change with the selection, so a tap renders only the cells it affects. */
 export function useBagSelection(allBags: GridBag[], initialBags: GridBag[]): BagSelection {
   const [selectedIds, setSelectedIds] = useState(() => collectIds(initialBags));
-  const selectedBags = useMemo(() => allBags.filter((bag) => selectedIds.has(bag.id)), [allBags, selectedIds]);
+  const selectedBags = useMemo(
+    () => allBags.filter((bag) => selectedIds.has(bag.id)),
+    [allBags, selectedIds],
+  );
 
   const toggleBags = useCallback((bags: GridBag[]) => {
     const toggledIds = collectIds(bags);

@@ -22,7 +22,10 @@ export interface ColumnWindow {
 }
 
 /** Virtualizes the grid sideways. */
-export function useColumnScroll(rows: GridRow[]): { columns: ColumnWindow; onScroll: ScrollHandlerProcessed } {
+export function useColumnScroll(rows: GridRow[]): {
+  columns: ColumnWindow;
+  onScroll: ScrollHandlerProcessed;
+} {
   const { width: screenWidth } = useWindowDimensions();
   const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
   const scrollX = useSharedValue(0);

@@ -23,7 +23,9 @@ export function toCompactCode(searchText: string): string {
 function parseLocationSuffix(suffix: string): CodeLocation | null {
   const match = LOCATION_PATTERN.exec(suffix);
   if (!match) return null;
-  const [rowIndex, position, seq] = match.slice(1).map((digits) => (digits ? Number(digits) : undefined));
+  const [rowIndex, position, seq] = match
+    .slice(1)
+    .map((digits) => (digits ? Number(digits) : undefined));
   return { rowIndex, position, seq };
 }
 
@@ -34,7 +36,10 @@ function buildPrefixPattern(tunnelCode: string): RegExp {
 }
 
 /** Reads "t3 r4 b17", "t3r4b7", "t3 4 17" or "r4 b17". The longest of `tunnelCodes` that fits wins. */
-export function parseCodeLocation(searchText: string, tunnelCodes: readonly string[]): CodeLocation | null {
+export function parseCodeLocation(
+  searchText: string,
+  tunnelCodes: readonly string[],
+): CodeLocation | null {
   const text = splitSearchWords(searchText).join('-').toUpperCase();
   for (const tunnelCode of [...tunnelCodes].sort((a, b) => b.length - a.length)) {
     const prefix = buildPrefixPattern(tunnelCode).exec(text)?.[0];

@@ -1,6 +1,11 @@
 import { and, desc, eq, isNotNull, isNull, or, sql, type Column, type SQL } from 'drizzle-orm';
 
-import { isSingleBag, parseCodeLocation, toCompactCode, type CodeLocation } from '@/domain/codeSearch';
+import {
+  isSingleBag,
+  parseCodeLocation,
+  toCompactCode,
+  type CodeLocation,
+} from '@/domain/codeSearch';
 import { groupBy } from '@/domain/collections';
 
 import { bags, batches, plants, rows, tunnels, type Bag, type Plant } from '../schema';
@@ -22,7 +27,12 @@ export interface BagMatch extends Pick<Bag, 'id' | 'code' | 'tunnelId' | 'volume
   type: 'bag';
 }
 
-const PLANT_COLUMNS = { id: plants.id, code: plants.code, stage: plants.stage, health: plants.health };
+const PLANT_COLUMNS = {
+  id: plants.id,
+  code: plants.code,
+  stage: plants.stage,
+  health: plants.health,
+};
 
 function equalsIfSet(column: Column, value: string | number | undefined): SQL | undefined {
   return value === undefined ? undefined : eq(column, value);
@@ -41,10 +51,17 @@ async function listLocationMatches(
   const isExact = isSingleBag(location);
   const { id, code, tunnelId, volumeMl, deleted } = bags;
   const entries = await db
-    .select({ bag: { id, code, tunnelId, volumeMl, deleted }, plant: PLANT_COLUMNS, batchName: batches.name })
+    .select({
+      bag: { id, code, tunnelId, volumeMl, deleted },
+      plant: PLANT_COLUMNS,
+      batchName: batches.name,
+    })
     .from(rows)
     .innerJoin(bags, eq(bags.rowId, rows.id))
-    .leftJoin(plants, and(eq(plants.bagId, bags.id), isExact ? isNotDeleted(plants) : isLivingPlant))
+    .leftJoin(
+      plants,
+      and(eq(plants.bagId, bags.id), isExact ? isNotDeleted(plants) : isLivingPlant),
+    )
     .leftJoin(batches, eq(batches.id, plants.batchId))
     .where(
       and(
@@ -69,20 +86,37 @@ async function listLocationMatches(
 }
 
 /** Only the plants without a bag are compared by their code. */
-async function listUnplacedMatches(db: Db, compactCode: string, limit: number): Promise<PlantMatch[]> {
+async function listUnplacedMatches(
+  db: Db,
+  compactCode: string,
+  limit: number,
+): Promise<PlantMatch[]> {
   const matches = await db
     .select({ ...PLANT_COLUMNS, batchName: batches.name })
     .from(plants)
     .leftJoin(batches, eq(batches.id, plants.batchId))
-    .where(and(isNull(plants.bagId), isNotDeleted(plants), containsText(sql`replace(${plants.code}, '-', '')`, compactCode)))
+    .where(
+      and(
+        isNull(plants.bagId),
+        isNotDeleted(plants),
+        containsText(sql`replace(${plants.code}, '-', '')`, compactCode),
+      ),
+    )
     .limit(limit);
   return matches.map((match) => ({ ...match, type: 'plant' }));
 }
 
-export async function listPlantAndBagMatches(db: Db, searchText: string, options: SearchOptions): Promise<(PlantMatch | BagMatch)[]> {
+export async function listPlantAndBagMatches(
+  db: Db,
+  searchText: string,
+  options: SearchOptions,
+): Promise<(PlantMatch | BagMatch)[]> {
   // Deleted tunnels are included, since their past plants keep their codes.
   const allTunnels = await db.select({ id: tunnels.id, code: tunnels.code }).from(tunnels);
-  const location = parseCodeLocation(searchText, allTunnels.map((tunnel) => tunnel.code));
+  const location = parseCodeLocation(
+    searchText,
+    allTunnels.map((tunnel) => tunnel.code),
+  );
   const tunnelIds = allTunnels
     .filter(({ code }) => location?.tunnelCode === undefined || code === location.tunnelCode)
     .map((tunnel) => tunnel.id);

@@ -7,7 +7,12 @@ import { batches, crops, harvests, tunnels, type Harvest, type Tunnel } from '..
 import { containsText, isNotDeleted, sumOrZero } from '../sql';
 import type { Db } from '../types';
 import { TUNNEL_ORDER, type BatchOption } from './pickerOptions';
-import { listPlantAndBagMatches, type BagMatch, type PlantMatch, type SearchOptions } from './plantSearch';
+import {
+  listPlantAndBagMatches,
+  type BagMatch,
+  type PlantMatch,
+  type SearchOptions,
+} from './plantSearch';
 import { isVisibleTunnel } from './tunnels';
 
 interface TunnelMatch extends Tunnel {
@@ -36,7 +41,11 @@ const MIN_TRACE_PREFIX_LENGTH = 4;
 const PREFIX_UPPER_BOUND = '~';
 
 async function listTunnelMatches(db: Db, words: string[]): Promise<TunnelMatch[]> {
-  const visibleTunnels = await db.select().from(tunnels).where(isVisibleTunnel(db)).orderBy(TUNNEL_ORDER);
+  const visibleTunnels = await db
+    .select()
+    .from(tunnels)
+    .where(isVisibleTunnel(db))
+    .orderBy(TUNNEL_ORDER);
   return visibleTunnels
     .filter(({ code, name }) => matchesSearch(`${toCompactCode(code)} ${name}`, words.join(' ')))
     .map((tunnel) => ({ ...tunnel, type: 'tunnel' }));
@@ -44,7 +53,9 @@ async function listTunnelMatches(db: Db, words: string[]): Promise<TunnelMatch[]
 
 async function listBatchMatches(db: Db, words: string[], limit: number): Promise<BatchMatch[]> {
   const columns = [batches.name, batches.variety, crops.name];
-  const wordConditions = words.map((word) => or(...columns.map((column) => containsText(column, word))));
+  const wordConditions = words.map((word) =>
+    or(...columns.map((column) => containsText(column, word))),
+  );
   const { id, name, status } = batches;
   const matches = await db
     .select({ id, name, status, cropName: crops.name, illustration: crops.illustration })
@@ -68,14 +79,20 @@ async function listHarvestMatches(db: Db, prefix: string, limit: number): Promis
     })
     .from(harvests)
     .leftJoin(batches, eq(batches.id, harvests.batchId))
-    .where(and(between(harvests.traceCode, prefix, prefix + PREFIX_UPPER_BOUND), isNotDeleted(harvests)))
+    .where(
+      and(between(harvests.traceCode, prefix, prefix + PREFIX_UPPER_BOUND), isNotDeleted(harvests)),
+    )
     .groupBy(harvests.traceCode, harvests.pickingId)
     .limit(limit);
   return matches.map((match) => ({ ...match, type: 'harvest' }));
 }
 
 /** Lists matching tunnels, batches and harvests, then plants and bags. */
-export async function listSearchMatches(db: Db, searchText: string, options: SearchOptions): Promise<SearchMatch[]> {
+export async function listSearchMatches(
+  db: Db,
+  searchText: string,
+  options: SearchOptions,
+): Promise<SearchMatch[]> {
   const words = splitSearchWords(searchText.slice(0, MAX_SEARCH_LENGTH));
   if (words.length === 0) return [];
   const plantsAndBags = await listPlantAndBagMatches(db, searchText, options);

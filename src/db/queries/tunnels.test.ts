@@ -1,18 +1,25 @@
-import { buildActiveBatch, buildBatch, buildPlantedTunnel, buildTunnel } from '@dev/testing/builders';
+import {
+  buildActiveBatch,
+  buildBatch,
+  buildPlantedTunnel,
+  buildTunnel,
+} from '@dev/testing/builders';
 import { createTestPhone, synchronizeAll } from '@dev/testing/testPhone';
 
+import { getTunnelLayout } from './bagGrid';
+import { getTunnelSummary, listTunnelSummaries } from './tunnels';
 import { deleteBag } from '../commands/bags';
 import { completeBatch, endCrop } from '../commands/batches';
 import { plantBags } from '../commands/planting';
 import { changePlants } from '../commands/plants';
 import { deleteTunnel } from '../commands/tunnels';
-import { getTunnelLayout } from './bagGrid';
-import { getTunnelSummary, listTunnelSummaries } from './tunnels';
 
 let phone;
 
-const setHealth = (plantId, health) => phone.write(changePlants, [plantId], { type: 'setHealth', health });
-const listFirstRowBags = async (tunnelId) => (await phone.read(getTunnelLayout, tunnelId)).rows[0].bags;
+const setHealth = (plantId, health) =>
+  phone.write(changePlants, [plantId], { type: 'setHealth', health });
+const listFirstRowBags = async (tunnelId) =>
+  (await phone.read(getTunnelLayout, tunnelId)).rows[0].bags;
 
 beforeEach(async () => {
   phone = await createTestPhone();
@@ -21,7 +28,10 @@ beforeEach(async () => {
 test('a dead plant frees its bag', async () => {
   const { tunnelId, plantIds } = await phone.write(buildPlantedTunnel);
   await setHealth(plantIds[0], 'dead');
-  expect(await phone.read(getTunnelSummary, tunnelId)).toMatchObject({ bagCount: 4, plantedBagCount: 3 });
+  expect(await phone.read(getTunnelSummary, tunnelId)).toMatchObject({
+    bagCount: 4,
+    plantedBagCount: 3,
+  });
 });
 
 test('stressed and diseased plants need care', async () => {
@@ -34,14 +44,31 @@ test('stressed and diseased plants need care', async () => {
 test('a bag with two plants counts as one planted bag', async () => {
   const { tunnelId, bagIds } = await phone.write(buildTunnel);
   const { batchId } = await phone.write(buildBatch);
-  await phone.write(plantBags, { batchId, bagIds: [bagIds[0]], plantsPerBag: 2, method: 'transplant', plantedOn: '2027-01-09' });
-  expect(await phone.read(getTunnelSummary, tunnelId)).toMatchObject({ plantCount: 2, plantedBagCount: 1 });
+  await phone.write(plantBags, {
+    batchId,
+    bagIds: [bagIds[0]],
+    plantsPerBag: 2,
+    method: 'transplant',
+    plantedOn: '2027-01-09',
+  });
+  expect(await phone.read(getTunnelSummary, tunnelId)).toMatchObject({
+    plantCount: 2,
+    plantedBagCount: 1,
+  });
 });
 
 test('the batches of a tunnel are listed largest first, each with its own planting date', async () => {
   const { tunnelId, bagIds } = await phone.write(buildTunnel);
-  await phone.write(buildActiveBatch, { name: 'Small', bagIds: bagIds.slice(0, 1), plantedOn: '2027-01-02' });
-  await phone.write(buildActiveBatch, { name: 'Large', bagIds: bagIds.slice(1), plantedOn: '2027-01-05' });
+  await phone.write(buildActiveBatch, {
+    name: 'Small',
+    bagIds: bagIds.slice(0, 1),
+    plantedOn: '2027-01-02',
+  });
+  await phone.write(buildActiveBatch, {
+    name: 'Large',
+    bagIds: bagIds.slice(1),
+    plantedOn: '2027-01-05',
+  });
   expect((await phone.read(getTunnelSummary, tunnelId)).batches).toMatchObject([
     { name: 'Large', plantedOn: '2027-01-05' },
     { name: 'Small', plantedOn: '2027-01-02' },
@@ -81,7 +108,9 @@ describe('a tunnel that one phone deleted while another planted it', () => {
   });
 
   test('stays in the list', async () => {
-    expect(await phone.read(listTunnelSummaries)).toMatchObject([{ deleted: true, plantCount: 2, bagCount: 2 }]);
+    expect(await phone.read(listTunnelSummaries)).toMatchObject([
+      { deleted: true, plantCount: 2, bagCount: 2 },
+    ]);
   });
 
   test('shows its planted bags in the grid', async () => {

@@ -27,7 +27,11 @@ function useRowProps(match: SearchMatch): ListRowProps {
       return {
         leading: <CropPicture illustration={match.illustration} />,
         title: match.name,
-        subtitle: joinParts(t('common.batch'), match.cropName, t(`common.batchStatuses.${match.status}`)),
+        subtitle: joinParts(
+          t('common.batch'),
+          match.cropName,
+          t(`common.batchStatuses.${match.status}`),
+        ),
         onPress: () => navigate('Batch', { batchId: match.id }),
       };
     case 'harvest':
@@ -35,7 +39,11 @@ function useRowProps(match: SearchMatch): ListRowProps {
         icon: 'barcode',
         tone: 'accent',
         title: t('search.harvest', { code: match.traceCode }),
-        subtitle: joinParts(match.batchName, formatDate(match.date), formatKilograms(match.marketableGrams)),
+        subtitle: joinParts(
+          match.batchName,
+          formatDate(match.date),
+          formatKilograms(match.marketableGrams),
+        ),
         onPress: () => navigate('Trace', { pickingId: match.id }),
       };
     case 'plant':
@@ -55,7 +63,10 @@ function useRowProps(match: SearchMatch): ListRowProps {
         icon: 'sack',
         tone: 'neutral',
         title: match.code,
-        subtitle: joinParts(t('common.bag'), match.volumeMl !== null && formatLitres(match.volumeMl)),
+        subtitle: joinParts(
+          t('common.bag'),
+          match.volumeMl !== null && formatLitres(match.volumeMl),
+        ),
         onPress: () => navigate('BagGrid', { tunnelId: match.tunnelId, bagId: match.id }),
       };
   }

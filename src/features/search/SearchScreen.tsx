@@ -2,7 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, ItemList, NoMatchState, QueryView, Screen, ScreenContent, SearchField } from '@/components/common';
+import {
+  EmptyState,
+  ItemList,
+  NoMatchState,
+  QueryView,
+  Screen,
+  ScreenContent,
+  SearchField,
+} from '@/components/common';
 import { listSearchMatches } from '@/db/queries/search';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePageLimit } from '@/hooks/usePageLimit';
@@ -37,11 +45,21 @@ export function SearchScreen(): ReactNode {
   return (
     <Screen title={t('common.search')}>
       <View className="px-4 pb-2">
-        <SearchField autoFocus value={searchText} onChangeText={setSearchText} placeholder={t(`search.${scope}.placeholder`)} />
+        <SearchField
+          autoFocus
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t(`search.${scope}.placeholder`)}
+        />
       </View>
       {searchText.trim() === '' ? (
         <ScreenContent>
-          <EmptyState isCompact scene="search" title={t(`search.${scope}.title`)} message={t(`search.${scope}.message`)} />
+          <EmptyState
+            isCompact
+            scene="search"
+            title={t(`search.${scope}.title`)}
+            message={t(`search.${scope}.message`)}
+          />
         </ScreenContent>
       ) : (
         <SearchResults searchText={searchText} />

@@ -6,6 +6,7 @@ import { getRecord } from '@/db/queries/records';
 import { getRowDetail, listBagVolumes } from '@/db/queries/rows';
 import { listTunnelSummaries } from '@/db/queries/tunnels';
 import { buildPlantedTunnel, buildTunnel } from '@dev/testing/builders';
+import { FakeDevice } from '@dev/testing/fakeDevice';
 import { fillField, pressButton, renderApp } from '@dev/testing/renderApp';
 import { createTestPhone } from '@dev/testing/testPhone';
 
@@ -30,8 +31,13 @@ describe('the tunnel form', () => {
   });
 
   test('stores 100 ft as 30,480 mm', async () => {
-    await phone.services.settingsStorage.setItem('settings', JSON.stringify({ unitSystem: 'imperial' }));
-    await renderApp(phone, { route: 'TunnelForm' });
+    const device = new FakeDevice();
+ const { settingsStorage } = device.createServices(phone.services);
+ await settingsStorage.setItem(
+      'settings',
+      JSON.stringify({ unitSystem: 'imperial' }),
+    );
+ await renderApp(phone, { route: 'TunnelForm', device });
     await fillField('Name', 'T1');
     await fillField('Length', '100');
     await pressButton('Save');
@@ -55,7 +61,9 @@ describe('the tunnel form', () => {
     await screen.findByText('Change T1 to NORTH?');
     await pressButton('Change the code');
     await screen.findByText('Saved');
-    expect(await phone.read(getRecord, 'plant', plantIds[0])).toMatchObject({ code: 'NORTH-R1-B01-1' });
+    expect(await phone.read(getRecord, 'plant', plantIds[0])).toMatchObject({
+      code: 'NORTH-R1-B01-1',
+    });
   });
 
   test('says why a planted tunnel cannot be deleted', async () => {
@@ -82,7 +90,12 @@ describe('in a 30 m tunnel with a row of 70 bags at 40 cm', () => {
 
   beforeEach(async () => {
     tunnelId = await phone.write(createTunnel, { name: 'T1', lengthMm: 30_000 });
-    [rowId] = await phone.write(createRows, { tunnelId, rowCount: 1, bagsPerRow: 70, bagSpacingMm: 400 });
+    [rowId] = await phone.write(createRows, {
+      tunnelId,
+      rowCount: 1,
+      bagsPerRow: 70,
+      bagSpacingMm: 400,
+    });
   });
 
   test('new rows default to the bag count of the last row', async () => {

@@ -10,7 +10,8 @@ let phone;
 let tunnel;
 let batch;
 
-const openGrid = (params = {}) => renderApp(phone, { route: 'BagGrid', params: { tunnelId: tunnel.tunnelId, ...params } });
+const openGrid = (params = {}) =>
+  renderApp(phone, { route: 'BagGrid', params: { tunnelId: tunnel.tunnelId, ...params } });
 const pressBag = (code) => pressButton(new RegExp(`^${code}`), 'checkbox');
 
 // Rows 1 and 2 are planted, and row 3 is empty.
@@ -100,13 +101,23 @@ test('a selection of empty bags offers to plant them', async () => {
 
 test('a bag with two plants links to both', async () => {
   const bagId = tunnel.bagIds[8];
-  await phone.write(plantBags, { batchId: batch.batchId, bagIds: [bagId], plantsPerBag: 2, method: 'transplant', plantedOn: '2027-01-09' });
+  await phone.write(plantBags, {
+    batchId: batch.batchId,
+    bagIds: [bagId],
+    plantsPerBag: 2,
+    method: 'transplant',
+    plantedOn: '2027-01-09',
+  });
   await openGrid({ bagId });
   expect(await screen.findAllByText(/^Open T1-R3-B01-[12]$/)).toHaveLength(2);
 });
 
 test('a tunnel of 5,100 bags mounts only the cells near the screen', async () => {
-  const { tunnelId } = await phone.write(buildTunnel, { name: 'T2', rowCount: 30, bagsPerRow: 170 });
+  const { tunnelId } = await phone.write(buildTunnel, {
+    name: 'T2',
+    rowCount: 30,
+    bagsPerRow: 170,
+  });
   await openGrid({ tunnelId });
   expect((await screen.findAllByLabelText(/^T2-R/)).length).toBeLessThan(1000);
 });

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { GridBag, GridPlant, GridRow } from '@/domain/bagGrid';
 import { groupBy } from '@/domain/collections';
@@ -54,8 +54,8 @@ function listDeadTunnelPlants(db: Db, tunnelId: string): Promise<PlacedPlant[]> 
         inArray(batchId, openBatches),
         isNotDeleted(plants),
         eq(plants.tunnelId, tunnelId),
-        isNotNull(plants.endedOn),
-        eq(health, 'dead'),
+        // A literal, so that SQLite can choose the partial index.
+        sql`${health} = 'dead'`,
       ),
     )
     .orderBy(plants.seq);

@@ -68,8 +68,11 @@ export const plants = sqliteTable(
       table.health,
     ),
     index('living_plants_by_tunnel_and_bag')
-      .on(table.tunnelId, table.bagId)
-      .where(sql`deleted = 0 and ended_on is null`),
+      .on(table.tunnelId, table.deleted, table.endedOn, table.bagId)
+      .where(sql`ended_on is null`),
+    index('dead_plants_by_tunnel')
+      .on(table.tunnelId, table.deleted, table.batchId)
+      .where(sql`health = 'dead'`),
     index('plants_by_seedling')
       .on(table.seedlingId, table.deleted)
       .where(sql`seedling_id is not null`),

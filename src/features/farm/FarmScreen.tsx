@@ -14,7 +14,7 @@ const SECTION_NAMES = ['tunnels', 'batches', 'nursery'] as const;
 const SECTIONS = {
   tunnels: { List: TunnelList, addLabelKey: 'common.addTunnel', formRoute: 'TunnelForm' },
   batches: { List: BatchList, addLabelKey: 'common.addBatch', formRoute: 'BatchForm' },
-  nursery: { List: NurseryList, addLabelKey: 'nursery.addBed', formRoute: 'NurseryBedForm' },
+  nursery: { List: NurseryList, addLabelKey: 'nursery.bed.add', formRoute: 'NurseryBedForm' },
 } as const;
 
 export function FarmScreen(): ReactNode {

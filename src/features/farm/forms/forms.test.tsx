@@ -32,12 +32,9 @@ describe('the tunnel form', () => {
 
   test('stores 100 ft as 30,480 mm', async () => {
     const device = new FakeDevice();
- const { settingsStorage } = device.createServices(phone.services);
- await settingsStorage.setItem(
-      'settings',
-      JSON.stringify({ unitSystem: 'imperial' }),
-    );
- await renderApp(phone, { route: 'TunnelForm', device });
+    const { settingsStorage } = device.createServices(phone.services);
+    await settingsStorage.setItem('settings', JSON.stringify({ unitSystem: 'imperial' }));
+    await renderApp(phone, { route: 'TunnelForm', device });
     await fillField('Name', 'T1');
     await fillField('Length', '100');
     await pressButton('Save');

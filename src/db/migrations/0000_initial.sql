@@ -369,7 +369,8 @@ CREATE TABLE `plants` (
 CREATE INDEX `plants_by_bag` ON `plants` (`bag_id`);--> statement-breakpoint
 CREATE INDEX `plants_by_batch` ON `plants` (`batch_id`,`deleted`,`tunnel_id`,`planted_on`,`ended_on`);--> statement-breakpoint
 CREATE INDEX `plants_by_tunnel` ON `plants` (`tunnel_id`,`deleted`,`ended_on`,`batch_id`,`stage`,`health`);--> statement-breakpoint
-CREATE INDEX `living_plants_by_tunnel_and_bag` ON `plants` (`tunnel_id`,`bag_id`) WHERE deleted = 0 and ended_on is null;--> statement-breakpoint
+CREATE INDEX `living_plants_by_tunnel_and_bag` ON `plants` (`tunnel_id`,`deleted`,`ended_on`,`bag_id`) WHERE ended_on is null;--> statement-breakpoint
+CREATE INDEX `dead_plants_by_tunnel` ON `plants` (`tunnel_id`,`deleted`,`batch_id`) WHERE health = 'dead';--> statement-breakpoint
 CREATE INDEX `plants_by_seedling` ON `plants` (`seedling_id`,`deleted`) WHERE seedling_id is not null;--> statement-breakpoint
 CREATE TABLE `applications` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -1,3 +1,11 @@
 import type { Feature } from '@/components/extensions';
 
-export const remindersFeature: Feature = {};
+import { ReminderBanner } from './ReminderBanner';
+import { ReminderScheduler } from './ReminderScheduler';
+
+export const remindersFeature: Feature = {
+  slots: {
+    background: [{ order: 20, Component: ReminderScheduler }],
+    todayBanners: [{ order: 40, Component: ReminderBanner }],
+  },
+};

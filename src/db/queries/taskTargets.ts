@@ -34,7 +34,10 @@ export function isTaskOfBatch(batchId: string): SQL {
   return sql`(${tasks.targetId} = ${batchId} or ${tasks.batchId} = ${batchId})`;
 }
 
-/** Matches the tasks of a tunnel, of the batches planted in it and of its plants. */
+/**
+ * Matches the tasks of a tunnel, of the batches planted in it and of its plants. The plant tasks
+ * of a rule match by their batch, because they share one card and are completed together.
+ */
 export function isTaskOfTunnel(tunnelId: string): SQL {
   const isInTunnel = sql`${plants.tunnelId} = ${tunnelId} and ${isNotDeleted(plants)}`;
   const batchIds = sql`
@@ -43,5 +46,6 @@ export function isTaskOfTunnel(tunnelId: string): SQL {
   return sql`(
     ${tasks.targetId} in (select ${tunnelId} union all ${batchIds})
     or (${tasks.batchId} in (${batchIds})
-      and exists (select 1 from ${plants} where ${plants.id} = ${tasks.targetId} and ${isInTunnel})))`;
+      and (${tasks.ruleId} is not null or exists (
+        select 1 from ${plants} where ${plants.id} = ${tasks.targetId} and ${isInTunnel}))))`;
 }

@@ -32,7 +32,10 @@ export function CalendarFilters({ filter, onChange }: CalendarFiltersProps): Rea
         label={t(filter.type ? `tasks.types.${filter.type}` : 'calendar.allTypes')}
         onPress={typeSheet.onOpen}
       />
-      <TunnelFilter value={filter.tunnelId} onChange={(tunnelId) => onChange({ ...filter, tunnelId })} />
+      <TunnelFilter
+        value={filter.tunnelId}
+        onChange={(tunnelId) => onChange({ ...filter, tunnelId })}
+      />
       <PickerSheet
         {...typeSheet}
         title={t('common.type')}

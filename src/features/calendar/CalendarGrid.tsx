@@ -22,7 +22,12 @@ interface CalendarGridProps extends Pick<CalendarPage, 'typesByDate'> {
   onSelect: (date: CalendarDate) => void;
 }
 
-export function CalendarGrid({ view, selectedDate, typesByDate, onSelect }: CalendarGridProps): ReactNode {
+export function CalendarGrid({
+  view,
+  selectedDate,
+  typesByDate,
+  onSelect,
+}: CalendarGridProps): ReactNode {
   const { t } = useTranslation();
   const { formatMonth, formatShortWeekday } = useFormatters();
   const getTypeColor = useTypeColor();
@@ -40,7 +45,9 @@ export function CalendarGrid({ view, selectedDate, typesByDate, onSelect }: Cale
         <Text role="heading" aria-live="polite" variant="heading" className="flex-1">
           {formatMonth(month)}
         </Text>
-        {selectedDate !== today && <TextButton label={t('dates.today')} onPress={() => onSelect(today)} />}
+        {selectedDate !== today && (
+          <TextButton label={t('dates.today')} onPress={() => onSelect(today)} />
+        )}
         <IconButton
           variant="plain"
           icon="chevron-left"

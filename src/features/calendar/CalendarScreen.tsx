@@ -33,7 +33,13 @@ export function CalendarScreen(): ReactNode {
   const selectedDate = pickedDate ?? today;
   const { limit, loadMore } = usePageLimit();
   const range = getVisibleRange(selectedDate, view);
-  const pageQuery = useDatabaseQuery(getCalendarPage, { range, selectedDate, today, filter, limit });
+  const pageQuery = useDatabaseQuery(getCalendarPage, {
+    range,
+    selectedDate,
+    today,
+    filter,
+    limit,
+  });
   const rulesAction = useOwnerAction({
     label: t('tasks.rules.title'),
     onPress: () => navigation.navigate('TaskRules'),
@@ -51,7 +57,11 @@ export function CalendarScreen(): ReactNode {
       title={t('calendar.title')}
       actions={[
         isFilterOpen
-          ? { icon: 'filter-variant-remove', label: t('calendar.clearFilter'), onPress: toggleFilter }
+          ? {
+              icon: 'filter-variant-remove',
+              label: t('calendar.clearFilter'),
+              onPress: toggleFilter,
+            }
           : { icon: 'filter-variant', label: t('calendar.filter'), onPress: toggleFilter },
         !isWorkerMode && { icon: 'plus', label: t('tasks.add'), onPress: addTask },
       ]}

@@ -48,14 +48,20 @@ export function DayCell(props: DayCellProps): ReactNode {
       onPress={() => onSelect(date)}
       className="min-h-12 flex-1 items-center gap-0.5 pt-0.5 active:opacity-60"
     >
-      <View className={`min-h-[34px] min-w-[34px] items-center justify-center rounded-full ${surface}`}>
+      <View
+        className={`min-h-[34px] min-w-[34px] items-center justify-center rounded-full ${surface}`}
+      >
         <Text variant={variant} color={color}>
           {Number(date.slice(8))}
         </Text>
       </View>
       <View className="max-w-8 flex-row flex-wrap justify-center gap-0.5">
         {types.map((type) => (
-          <View key={type} className="h-1.5 w-1.5 rounded-full" style={{ backgroundColor: getTypeColor(type) }} />
+          <View
+            key={type}
+            className="h-1.5 w-1.5 rounded-full"
+            style={{ backgroundColor: getTypeColor(type) }}
+          />
         ))}
       </View>
     </Pressable>

@@ -19,7 +19,12 @@ export function EmptyAgenda({ filter, onAddTask }: EmptyAgendaProps): ReactNode 
       {isFiltered ? (
         <NoMatchState isCompact />
       ) : (
-        <EmptyState isCompact scene="calendar" title={t('calendar.noTasks')} action={addAction || undefined} />
+        <EmptyState
+          isCompact
+          scene="calendar"
+          title={t('calendar.noTasks')}
+          action={addAction || undefined}
+        />
       )}
     </Card>
   );

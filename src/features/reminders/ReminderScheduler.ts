@@ -6,6 +6,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDatabase } from '@/hooks/useFarm';
 import { usePermission } from '@/hooks/usePermission';
 import { useServices } from '@/hooks/useServices';
+import { useAppStore } from '@/hooks/useStore';
 
 import { buildReminders } from './buildReminders';
 
@@ -14,6 +15,7 @@ export function ReminderScheduler(): null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const database = useDatabase();
+  const store = useAppStore();
   const { clock, crashReporter, notifications } = useServices();
   const isGranted = usePermission('notifications').state === 'granted';
   const scheduledJsonRef = useRef<string>(null);
@@ -28,6 +30,15 @@ export function ReminderScheduler(): null {
         navigation.navigate('Tabs', { screen: 'Today' }, { pop: true }),
       ),
     [navigation, notifications],
+  );
+
+  // Android also unmounts the app when it is closed, so only signing out cancels the reminders.
+  useEffect(
+    () => () => {
+      if (store.getState().session.account === null)
+        notifications.replaceReminders([]).catch(crashReporter.reportError);
+    },
+    [crashReporter, notifications, store],
   );
 
   const scheduleReminders = useCallback(async () => {

@@ -12,7 +12,13 @@ import { TemplateFields, TimingFields } from './TemplateFields';
 import { buildTemplateRules, buildTemplateValues, toTriggeredTemplate } from './templateValues';
 import { formatTaskTitle } from './useTaskFormatters';
 
-function CarePlanStepForm({ step, cropId }: { step: CarePlanStep | null; cropId: string }): ReactNode {
+function CarePlanStepForm({
+  step,
+  cropId,
+}: {
+  step: CarePlanStep | null;
+  cropId: string;
+}): ReactNode {
   const { t } = useTranslation();
   const database = useDatabase();
   const form = useValidatedForm(buildTemplateValues(step), (rules, values) =>

@@ -56,7 +56,11 @@ export function OutcomeForm({ card, form, closeAndRun }: OutcomeFormProps): Reac
         }
         onPress={() => submitOutcome('done')}
       />
-      <Button variant="secondary" label={t('common.skip')} onPress={() => submitOutcome('skipped')} />
+      <Button
+        variant="secondary"
+        label={t('common.skip')}
+        onPress={() => submitOutcome('skipped')}
+      />
     </>
   );
 }

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, Field } from '@/components/common';
-import { FormChoiceField, FormNumberField, useBoundField, type BoundField } from '@/components/forms';
+import {
+  FormChoiceField,
+  FormNumberField,
+  useBoundField,
+  type BoundField,
+} from '@/components/forms';
 import { ISO_WEEKDAYS } from '@/domain/recurrence';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Weekdays } from '@/types/records';
@@ -15,7 +20,10 @@ function WeekdaysField(): ReactNode {
   const { t } = useTranslation();
   const { formatShortWeekday } = useFormatters();
   const { control } = useFormContext<TemplateValues>();
-  const { value, onChange, error }: BoundField<Weekdays> = useBoundField({ control, name: 'weekdays' });
+  const { value, onChange, error }: BoundField<Weekdays> = useBoundField({
+    control,
+    name: 'weekdays',
+  });
   const toggleWeekday = (weekday: number): void =>
     onChange(
       value.includes(weekday) ? value.filter((day) => day !== weekday) : [...value, weekday].sort(),

@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormDateField, FormScreen, RecordLoader, useSubmission, useValidatedForm } from '@/components/forms';
+import {
+  FormDateField,
+  FormScreen,
+  RecordLoader,
+  useSubmission,
+  useValidatedForm,
+} from '@/components/forms';
 import { saveTaskRule } from '@/db/commands/taskRules';
 import { createTask, deleteTasks, updateTasks } from '@/db/commands/tasks';
 import { listGroupTaskIds } from '@/db/queries/taskCards';
@@ -16,7 +22,12 @@ import type { Target } from '@/types/records';
 import type { RouteParams } from '@/types/routes';
 
 import { TargetField, TemplateFields, TimingFields } from './TemplateFields';
-import { buildTemplateRules, buildTemplateValues, toTemplate, toTriggeredTemplate } from './templateValues';
+import {
+  buildTemplateRules,
+  buildTemplateValues,
+  toTemplate,
+  toTriggeredTemplate,
+} from './templateValues';
 import { formatTaskTitle } from './useTaskFormatters';
 
 interface TaskFormProps {
@@ -77,7 +88,12 @@ function TaskForm({ task, params }: TaskFormProps): ReactNode {
           {!isGroup && <TargetField />}
           {!task && <TimingFields timings={['date', 'stage', 'days']} />}
           {!isRule && (
-            <FormDateField control={form.control} name="dueDate" label={t('tasks.form.dueDate')} allowsFuture />
+            <FormDateField
+              control={form.control}
+              name="dueDate"
+              label={t('tasks.form.dueDate')}
+              allowsFuture
+            />
           )}
         </TemplateFields>
       </FormProvider>

@@ -6,8 +6,10 @@ import type { TaskCard } from '@/db/queries/taskCards';
 import { TaskRow, type TaskRowProps } from './TaskRow';
 import { TaskSheet, useTaskSheet } from './TaskSheet';
 
-export interface TaskListProps
-  extends Pick<ItemListProps<TaskCard>, 'header' | 'footer' | 'empty' | 'onEndReached'> {
+export interface TaskListProps extends Pick<
+  ItemListProps<TaskCard>,
+  'header' | 'footer' | 'empty' | 'onEndReached'
+> {
   cards: readonly TaskCard[];
   rowVariant?: TaskRowProps['variant'];
 }

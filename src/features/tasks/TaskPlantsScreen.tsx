@@ -34,7 +34,12 @@ export function TaskPlantsScreen({ route, navigation }: ScreenProps<'TaskPlants'
                     value={t('tasks.plantsToGo', { count: openCount })}
                     caption={firstCard.location.batch?.name}
                     trailing={
-                      <ProgressRing isOnGradient size={72} ratio={ratio} label={formatPercent(ratio)} />
+                      <ProgressRing
+                        isOnGradient
+                        size={72}
+                        ratio={ratio}
+                        label={formatPercent(ratio)}
+                      />
                     }
                   />
                 )

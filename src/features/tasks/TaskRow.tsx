@@ -70,7 +70,9 @@ export function TaskRow({ card, variant = 'day', onPress }: TaskRowProps): React
     <ListRow
       {...TASK_APPEARANCE[card.type]}
       title={variant === 'plant' ? formatLocation(card) : title}
-      subtitle={variant !== 'plant' && <TaskSubtitle card={card} hasDate={variant === 'upcoming'} />}
+      subtitle={
+        variant !== 'plant' && <TaskSubtitle card={card} hasDate={variant === 'upcoming'} />
+      }
       trailing={
         <>
           <TaskBadge card={card} />

@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ItemList, QueryView, Screen, Text, type IconButtonProps } from '@/components/common';
+import {
+  EmptyState,
+  ItemList,
+  QueryView,
+  Screen,
+  Text,
+  type IconButtonProps,
+} from '@/components/common';
 import { listTaskRules } from '@/db/queries/taskRules';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';

@@ -1,13 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ListRow,
-  Sheet,
-  Text,
-  useDeferredAction,
-  type SheetStateProps,
-} from '@/components/common';
+import { ListRow, Sheet, Text, useDeferredAction, type SheetStateProps } from '@/components/common';
 import type { TaskCard } from '@/db/queries/taskCards';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormatters } from '@/hooks/useFormatters';

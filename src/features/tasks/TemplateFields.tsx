@@ -84,7 +84,9 @@ export function TemplateFields({ children }: PropsWithChildren): ReactNode {
       <Collapsible
         icon="text"
         title={t('tasks.form.titleAndNote')}
-        shouldOpen={Boolean(defaultValues?.title || defaultValues?.note || errors.title || errors.note)}
+        shouldOpen={Boolean(
+          defaultValues?.title || defaultValues?.note || errors.title || errors.note,
+        )}
       >
         <FormTextField control={control} name="title" label={t('tasks.form.title')} />
         <FormTextField control={control} name="note" label={t('common.note')} multiline />

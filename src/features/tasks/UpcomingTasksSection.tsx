@@ -15,7 +15,10 @@ import { useCarePlanOffer } from './useCarePlanOffer';
 
 const MAX_CARDS = 4;
 
-function UpcomingTasksSection({ target, children }: PropsWithChildren<{ target: Target }>): ReactNode {
+function UpcomingTasksSection({
+  target,
+  children,
+}: PropsWithChildren<{ target: Target }>): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const sheet = useTaskSheet();
@@ -26,7 +29,10 @@ function UpcomingTasksSection({ target, children }: PropsWithChildren<{ target: 
         targetTasks && (
           <Section
             title={t('tasks.upcoming')}
-            action={{ label: t('tasks.add'), onPress: () => navigation.navigate('TaskForm', { target }) }}
+            action={{
+              label: t('tasks.add'),
+              onPress: () => navigation.navigate('TaskForm', { target }),
+            }}
           >
             {children}
             {targetTasks.cards.length === 0 && <Text color="muted">{t('tasks.noneUpcoming')}</Text>}

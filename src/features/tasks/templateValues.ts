@@ -1,4 +1,9 @@
-import { createFieldRule, FieldError, type FieldRuleMap, type FieldRules } from '@/components/forms';
+import {
+  createFieldRule,
+  FieldError,
+  type FieldRuleMap,
+  type FieldRules,
+} from '@/components/forms';
 import { toInputText } from '@/domain/numbers';
 import { NO_RECURRENCE, type Recurrence } from '@/domain/recurrence';
 import type { TaskTemplate, Trigger } from '@/domain/tasks';
@@ -7,7 +12,14 @@ import type { Stage, TaskType, Weekdays } from '@/types/records';
 
 const MAX_DAYS = 1000;
 
-export const REPEAT_OPTIONS = ['none', 'daily', 'weekly', 'monthly', 'interval', 'weekdays'] as const;
+export const REPEAT_OPTIONS = [
+  'none',
+  'daily',
+  'weekly',
+  'monthly',
+  'interval',
+  'weekdays',
+] as const;
 
 export type RepeatOption = (typeof REPEAT_OPTIONS)[number];
 
@@ -27,8 +39,10 @@ export interface TemplateValues {
   weekdays: Weekdays;
 }
 
-export interface TemplateOutput
-  extends Omit<TemplateValues, 'title' | 'note' | 'triggerDays' | 'intervalDays'> {
+export interface TemplateOutput extends Omit<
+  TemplateValues,
+  'title' | 'note' | 'triggerDays' | 'intervalDays'
+> {
   title: string | null;
   note: string | null;
   /** Null while its field is hidden, as is `intervalDays`. */

@@ -21,8 +21,19 @@ import type { DemoBatchKey, DemoCropKey, DemoFarm, DemoTunnelCode } from './farm
 const HISTORY_DAYS = 21;
 
 const CARE_PLAN_STEPS: (TriggeredTemplateInput & { cropKey: DemoCropKey })[] = [
-  { cropKey: 'tomato', type: 'fertilizing', title: 'Calcium feed', triggerDaysAfterPlanting: 10, repeat: 'weekly' },
-  { cropKey: 'tomato', type: 'other', title: 'Tie stems to the twine', triggerDaysAfterPlanting: 33 },
+  {
+    cropKey: 'tomato',
+    type: 'fertilizing',
+    title: 'Calcium feed',
+    triggerDaysAfterPlanting: 10,
+    repeat: 'weekly',
+  },
+  {
+    cropKey: 'tomato',
+    type: 'other',
+    title: 'Tie stems to the twine',
+    triggerDaysAfterPlanting: 33,
+  },
   {
     cropKey: 'tomato',
     type: 'pruning',
@@ -31,8 +42,19 @@ const CARE_PLAN_STEPS: (TriggeredTemplateInput & { cropKey: DemoCropKey })[] = [
     triggerStage: 'flowering',
   },
   { cropKey: 'bellPepper', type: 'fertilizing', triggerDaysAfterPlanting: 14, repeat: 'weekly' },
-  { cropKey: 'bellPepper', type: 'pruning', title: 'Remove crown flower', triggerStage: 'flowering' },
-  { cropKey: 'bellPepper', type: 'harvesting', title: 'Pick peppers', triggerDaysAfterPlanting: 75, repeat: 'weekly' },
+  {
+    cropKey: 'bellPepper',
+    type: 'pruning',
+    title: 'Remove crown flower',
+    triggerStage: 'flowering',
+  },
+  {
+    cropKey: 'bellPepper',
+    type: 'harvesting',
+    title: 'Pick peppers',
+    triggerDaysAfterPlanting: 75,
+    repeat: 'weekly',
+  },
 ];
 
 function getTunnelTarget(demo: DemoFarm, code: DemoTunnelCode): Target {
@@ -46,13 +68,40 @@ function getBatchTarget(demo: DemoFarm, key: DemoBatchKey): Target {
 function buildRoutine(demo: DemoFarm): TaskInput[] {
   const dueDate = demo.getDate(HISTORY_DAYS);
   return [
-    ...(['T1', 'T2', 'T3', 'T4'] as const).map(
-      (code): TaskInput => ({ type: 'watering', target: getTunnelTarget(demo, code), dueDate, repeat: 'daily' }),
-    ),
-    { type: 'harvesting', title: 'Harvest cucumber', target: getBatchTarget(demo, 'cucumber'), dueDate, repeat: 'daily', repeatInterval: 3 },
-    { type: 'pestControl', title: 'Check sticky traps', target: getTunnelTarget(demo, 'T3'), dueDate: demo.getDate(17), repeat: 'weekly' },
-    { type: 'other', title: 'Flush drip lines', target: getTunnelTarget(demo, 'T1'), dueDate: demo.getDate(18), repeat: 'monthly' },
-    { type: 'other', title: 'Patch the insect net', target: getTunnelTarget(demo, 'T4'), dueDate: demo.getDate(-2) },
+    ...(['T1', 'T2', 'T3', 'T4'] as const).map((code): TaskInput => ({
+      type: 'watering',
+      target: getTunnelTarget(demo, code),
+      dueDate,
+      repeat: 'daily',
+    })),
+    {
+      type: 'harvesting',
+      title: 'Harvest cucumber',
+      target: getBatchTarget(demo, 'cucumber'),
+      dueDate,
+      repeat: 'daily',
+      repeatInterval: 3,
+    },
+    {
+      type: 'pestControl',
+      title: 'Check sticky traps',
+      target: getTunnelTarget(demo, 'T3'),
+      dueDate: demo.getDate(17),
+      repeat: 'weekly',
+    },
+    {
+      type: 'other',
+      title: 'Flush drip lines',
+      target: getTunnelTarget(demo, 'T1'),
+      dueDate: demo.getDate(18),
+      repeat: 'monthly',
+    },
+    {
+      type: 'other',
+      title: 'Patch the insect net',
+      target: getTunnelTarget(demo, 'T4'),
+      dueDate: demo.getDate(-2),
+    },
   ];
 }
 
@@ -98,7 +147,8 @@ export async function seedTasks(demo: DemoFarm): Promise<void> {
   const wateredTunnelIds = [demo.tunnels.T2.tunnelId, demo.tunnels.T4.tunnelId];
   await demo.writeOn(
     0,
-    (transaction) => completeDueTasks(transaction, (task) => wateredTunnelIds.includes(task.targetId)),
+    (transaction) =>
+      completeDueTasks(transaction, (task) => wateredTunnelIds.includes(task.targetId)),
     '06:30',
   );
 }

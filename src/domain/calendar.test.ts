@@ -1,7 +1,10 @@
 import { getVisibleRange, listWeeks, shiftDate } from './calendar';
 
 test('a month is shown in whole weeks from Monday', () => {
-  expect(getVisibleRange('2027-01-09', 'month')).toEqual({ startDate: '2026-12-28', endDate: '2027-01-31' });
+  expect(getVisibleRange('2027-01-09', 'month')).toEqual({
+    startDate: '2026-12-28',
+    endDate: '2027-01-31',
+  });
 });
 
 test.each([

@@ -1,4 +1,9 @@
-import { assertValidRecurrence, findNextDueDate, listProjectedDates, NO_RECURRENCE } from './recurrence';
+import {
+  assertValidRecurrence,
+  findNextDueDate,
+  listProjectedDates,
+  NO_RECURRENCE,
+} from './recurrence';
 
 function buildOccurrence(repeat, dueDate, fields = {}) {
   return { ...NO_RECURRENCE, repeat, dueDate, seriesStartDate: dueDate, ...fields };
@@ -18,11 +23,9 @@ test.each([
 
 test('a monthly series returns to its original day', () => {
   const range = { startDate: '2027-01-01', endDate: '2027-04-30' };
-  expect(listProjectedDates(buildOccurrence('monthly', '2027-01-31'), '2027-01-31', range)).toEqual([
-    '2027-02-28',
-    '2027-03-31',
-    '2027-04-30',
-  ]);
+  expect(listProjectedDates(buildOccurrence('monthly', '2027-01-31'), '2027-01-31', range)).toEqual(
+    ['2027-02-28', '2027-03-31', '2027-04-30'],
+  );
 });
 
 test('a late task that repeats every 3 days keeps the dates of its series', () => {
@@ -33,17 +36,28 @@ test('a late task that repeats every 3 days keeps the dates of its series', () =
 test('a series on Monday and Thursday falls on those weekdays', () => {
   const occurrence = buildOccurrence('weekly', '2027-01-04', { repeatWeekdays: [1, 4] });
   const range = { startDate: '2027-01-04', endDate: '2027-01-17' };
-  expect(listProjectedDates(occurrence, '2027-01-04', range)).toEqual(['2027-01-07', '2027-01-11', '2027-01-14']);
+  expect(listProjectedDates(occurrence, '2027-01-04', range)).toEqual([
+    '2027-01-07',
+    '2027-01-11',
+    '2027-01-14',
+  ]);
 });
 
 test('an overdue task is not projected onto the days that it missed', () => {
   const range = { startDate: '2027-07-01', endDate: '2027-07-06' };
-  expect(listProjectedDates(buildOccurrence('daily', '2027-07-01'), '2027-07-04', range)).toEqual(['2027-07-05', '2027-07-06']);
+  expect(listProjectedDates(buildOccurrence('daily', '2027-07-01'), '2027-07-04', range)).toEqual([
+    '2027-07-05',
+    '2027-07-06',
+  ]);
 });
 
-test.each([{ repeatInterval: 0 }, { repeatInterval: 1.5 }, { repeatWeekdays: [] }, { repeatWeekdays: [8] }])(
-  'the recurrence %j is refused',
-  (fields) => {
-    expect(() => assertValidRecurrence({ ...NO_RECURRENCE, ...fields })).toThrow('tasks.errors.invalidRepeat');
-  },
-);
+test.each([
+  { repeatInterval: 0 },
+  { repeatInterval: 1.5 },
+  { repeatWeekdays: [] },
+  { repeatWeekdays: [8] },
+])('the recurrence %j is refused', (fields) => {
+  expect(() => assertValidRecurrence({ ...NO_RECURRENCE, ...fields })).toThrow(
+    'tasks.errors.invalidRepeat',
+  );
+});

@@ -32,7 +32,9 @@ function addDayZeroRule() {
 }
 
 async function completeAndUndo(taskId) {
-  const { undoLog } = await phone.write(runWithUndoLog, (transaction) => finishTasks(transaction, [taskId], DONE));
+  const { undoLog } = await phone.write(runWithUndoLog, (transaction) =>
+    finishTasks(transaction, [taskId], DONE),
+  );
   await phone.write(undoCommand, undoLog);
 }
 
@@ -53,14 +55,17 @@ test.each([
   ['weekly', '2027-07-01', '2027-07-08'],
   ['weekly', '2027-07-09', '2027-07-15'],
   ['daily', '2027-07-04', '2027-07-05'],
-])('a %s task that a second phone also completes on %s has one next task', async (repeat, secondDate, expected) => {
-  const taskId = await addSeries(repeat);
-  const secondPhone = await phone.addPhone();
-  await phone.write(finishTasks, [taskId], DONE);
-  phone.clock.setTime(`${secondDate}T09:00`);
-  await secondPhone.write(finishTasks, [taskId], DONE);
-  expect(await mergePhones(phone, secondPhone)).toEqual([[expected], [expected]]);
-});
+])(
+  'a %s task that a second phone also completes on %s has one next task',
+  async (repeat, secondDate, expected) => {
+    const taskId = await addSeries(repeat);
+    const secondPhone = await phone.addPhone();
+    await phone.write(finishTasks, [taskId], DONE);
+    phone.clock.setTime(`${secondDate}T09:00`);
+    await secondPhone.write(finishTasks, [taskId], DONE);
+    expect(await mergePhones(phone, secondPhone)).toEqual([[expected], [expected]]);
+  },
+);
 
 test('a series survives an Undo on one phone and a later completion on another', async () => {
   const taskId = await addSeries('weekly');

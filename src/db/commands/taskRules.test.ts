@@ -19,11 +19,18 @@ let batch;
 beforeEach(async () => {
   phone = await createTestPhone('2027-04-05T07:20');
   tunnel = await phone.write(buildTunnel);
-  batch = await phone.write(buildActiveBatch, { sowDate: '2027-03-01', bagIds: tunnel.bagIds.slice(0, 2) });
+  batch = await phone.write(buildActiveBatch, {
+    sowDate: '2027-03-01',
+    bagIds: tunnel.bagIds.slice(0, 2),
+  });
 });
 
 function addRule(fields, targetType = 'tunnel', targetId = tunnel.tunnelId) {
-  return phone.write(saveTaskRule, { type: 'pruning', target: { targetType, targetId }, ...fields });
+  return phone.write(saveTaskRule, {
+    type: 'pruning',
+    target: { targetType, targetId },
+    ...fields,
+  });
 }
 
 function advanceFirstPlant(device = phone) {
@@ -35,12 +42,13 @@ async function catchUpOn(date) {
   await phone.write(catchUpTasks);
 }
 
-test.each([{}, { triggerStage: 'flowering', triggerDaysAfterPlanting: 3 }, { triggerStage: 'completed' }])(
-  'a rule with the trigger %j is refused',
-  async (trigger) => {
-    await expect(addRule(trigger)).rejects.toThrow('tasks.errors.invalidTrigger');
-  },
-);
+test.each([
+  {},
+  { triggerStage: 'flowering', triggerDaysAfterPlanting: 3 },
+  { triggerStage: 'completed' },
+])('a rule with the trigger %j is refused', async (trigger) => {
+  await expect(addRule(trigger)).rejects.toThrow('tasks.errors.invalidTrigger');
+});
 
 describe('a stage rule', () => {
   test('creates a task for each plant on the day that it reaches the stage', async () => {
@@ -140,7 +148,12 @@ describe('a days-after-planting rule', () => {
   test('does not fire again for bags that join the batch later', async () => {
     await addRule({ triggerDaysAfterPlanting: 2 });
     await catchUpOn('2027-04-10');
-    await phone.write(plantBags, { batchId: batch.batchId, bagIds: tunnel.bagIds, method: 'transplant', plantedOn: '2027-04-10' });
+    await phone.write(plantBags, {
+      batchId: batch.batchId,
+      bagIds: tunnel.bagIds,
+      method: 'transplant',
+      plantedOn: '2027-04-10',
+    });
     await catchUpOn('2027-04-20');
     expect(await phone.read(listOpenDueDates)).toEqual(['2027-04-07']);
   });
@@ -154,7 +167,12 @@ describe('a days-after-planting rule', () => {
 
   test('does not count from a planned date or from plants without a bag', async () => {
     const { batchId } = await phone.write(buildBatch, { transplantDate: '2027-04-06' });
-    await phone.write(createUnplacedPlants, { batchId, plantCount: 1, method: 'transplant', plantedOn: '2027-04-05' });
+    await phone.write(createUnplacedPlants, {
+      batchId,
+      plantCount: 1,
+      method: 'transplant',
+      plantedOn: '2027-04-05',
+    });
     await addRule({ triggerDaysAfterPlanting: 1 }, 'batch', batchId);
     await catchUpOn('2027-04-20');
     expect(await phone.read(listOpenTasks)).toEqual([]);
@@ -163,7 +181,12 @@ describe('a days-after-planting rule', () => {
 
 describe('a care plan', () => {
   beforeEach(() =>
-    phone.write(saveCarePlanStep, { cropId: batch.cropId, type: 'fertilizing', triggerDaysAfterPlanting: 14, repeat: 'weekly' }),
+    phone.write(saveCarePlanStep, {
+      cropId: batch.cropId,
+      type: 'fertilizing',
+      triggerDaysAfterPlanting: 14,
+      repeat: 'weekly',
+    }),
   );
 
   test('creates its tasks for the batch that it is applied to', async () => {

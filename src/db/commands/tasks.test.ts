@@ -97,7 +97,9 @@ test('a reopened task does not start a second series', async () => {
 
 test('completing again after a synced Undo brings the next task back on every phone', async () => {
   const taskId = await addTask({ repeat: 'weekly' });
-  const { undoLog } = await phone.write(runWithUndoLog, (transaction) => finishTasks(transaction, [taskId], DONE));
+  const { undoLog } = await phone.write(runWithUndoLog, (transaction) =>
+    finishTasks(transaction, [taskId], DONE),
+  );
   await phone.write(undoCommand, undoLog);
   await phone.synchronize();
   await completeOpenTask();

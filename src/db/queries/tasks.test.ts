@@ -34,7 +34,14 @@ async function triggerPlantTasks({ batchId, plantIds }) {
 
 function readJanuary(request) {
   const range = { startDate: '2027-01-01', endDate: '2027-01-31' };
-  return phone.read(getCalendarPage, { range, selectedDate: TODAY, today: TODAY, filter: NO_TASK_FILTER, limit: 50, ...request });
+  return phone.read(getCalendarPage, {
+    range,
+    selectedDate: TODAY,
+    today: TODAY,
+    filter: NO_TASK_FILTER,
+    limit: 50,
+    ...request,
+  });
 }
 
 describe('Today', () => {
@@ -45,8 +52,13 @@ describe('Today', () => {
   });
 
   test('shows the tasks of 1,000 plants as one card', async () => {
-    await triggerPlantTasks(await phone.write(buildPlantedTunnel, { name: 'T2', rowCount: 10, bagsPerRow: 100 }));
-    expect(await phone.read(getTodayOverview, TODAY, 50)).toMatchObject({ openCount: 1, cards: [{ taskCount: 1000 }] });
+    await triggerPlantTasks(
+      await phone.write(buildPlantedTunnel, { name: 'T2', rowCount: 10, bagsPerRow: 100 }),
+    );
+    expect(await phone.read(getTodayOverview, TODAY, 50)).toMatchObject({
+      openCount: 1,
+      cards: [{ taskCount: 1000 }],
+    });
   });
 
   test('counts the tasks beyond the loaded page', async () => {
@@ -69,8 +81,16 @@ describe('the calendar', () => {
   });
 
   test('projects a days-after-planting rule with its repeats', async () => {
-    await phone.write(saveTaskRule, { type: 'fertilizing', target, triggerDaysAfterPlanting: 14, repeat: 'weekly' });
-    expect((await readJanuary()).typesByDate).toEqual({ '2027-01-23': ['fertilizing'], '2027-01-30': ['fertilizing'] });
+    await phone.write(saveTaskRule, {
+      type: 'fertilizing',
+      target,
+      triggerDaysAfterPlanting: 14,
+      repeat: 'weekly',
+    });
+    expect((await readJanuary()).typesByDate).toEqual({
+      '2027-01-23': ['fertilizing'],
+      '2027-01-30': ['fertilizing'],
+    });
   });
 
   test('filters by type', async () => {
@@ -87,15 +107,23 @@ describe('the calendar', () => {
       await addTask({ target: { targetType: 'batch', targetId: batchId } });
       await addTask({ target: { targetType: 'plant', targetId: plantIds[0] } });
     }
-    const { agenda } = await readJanuary({ filter: { ...NO_TASK_FILTER, tunnelId: farm.tunnelId } });
-    expect(agenda.map((card) => card.targetId)).toEqual([farm.tunnelId, farm.batchId, farm.plantIds[0]]);
+    const { agenda } = await readJanuary({
+      filter: { ...NO_TASK_FILTER, tunnelId: farm.tunnelId },
+    });
+    expect(agenda.map((card) => card.targetId)).toEqual([
+      farm.tunnelId,
+      farm.batchId,
+      farm.plantIds[0],
+    ]);
   });
 });
 
 test('a tunnel shows the whole card of a batch that also grows elsewhere', async () => {
   const first = await phone.write(buildTunnel, { name: 'T2' });
   const second = await phone.write(buildTunnel, { name: 'T3' });
-  await triggerPlantTasks(await phone.write(buildActiveBatch, { bagIds: [...first.bagIds, ...second.bagIds] }));
+  await triggerPlantTasks(
+    await phone.write(buildActiveBatch, { bagIds: [...first.bagIds, ...second.bagIds] }),
+  );
   const { cards } = await phone.read(findTargetTasks, { ...target, targetId: first.tunnelId }, 50);
   expect(cards).toMatchObject([{ taskCount: 8, location: { tunnel: null } }]);
 });

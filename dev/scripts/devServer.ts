@@ -14,6 +14,8 @@ export interface DevServer {
 
 export interface DevServerOptions {
   port: number;
+  /** `server` is the production entry. */
+  entry?: 'devserver' | 'server';
   /** Runs on a new database, which is dropped when the server stops. */
   isTemporary?: boolean;
   environment?: Record<string, string>;
@@ -29,7 +31,7 @@ export async function findFreePort(port = 0): Promise<number> {
 }
 
 export function buildDevServer(): void {
-  const { error, status } = spawnSync('go', ['build', '-o', 'bin/', './cmd/devserver'], {
+  const { error, status } = spawnSync('go', ['build', '-o', 'bin/', './cmd/...'], {
     cwd: SERVER_DIRECTORY,
     stdio: 'inherit',
   });
@@ -40,11 +42,12 @@ export function buildDevServer(): void {
 /** Starts the binary from `buildDevServer`, and waits until it is ready. */
 export async function startDevServer({
   port,
+  entry = 'devserver',
   isTemporary,
   environment,
 }: DevServerOptions): Promise<DevServer> {
   const child = spawn(
-    path.join(SERVER_DIRECTORY, 'bin/devserver'),
+    path.join(SERVER_DIRECTORY, 'bin', entry),
     isTemporary ? ['-temporary'] : [],
     {
       cwd: SERVER_DIRECTORY,

@@ -24,9 +24,16 @@ export const harvests = sqliteTable(
   (table) => [
     index('harvests_by_picking').on(table.pickingId),
     index('harvests_by_trace_code').on(table.traceCode),
-    index('harvests_by_date').on(table.date),
+    index('harvests_by_date').on(table.date, table.pickingId),
     index('harvests_by_batch').on(table.batchId, table.date),
-    index('harvests_by_buyer').on(table.buyerId, table.date),
+    // Covers the buyers' balances, which sum every line.
+    index('harvests_by_buyer').on(
+      table.buyerId,
+      table.deleted,
+      table.date,
+      table.marketableGrams,
+      table.pricePerKgCents,
+    ),
   ],
 );
 export type Harvest = typeof harvests.$inferSelect;
@@ -72,6 +79,9 @@ export const marketPrices = sqliteTable(
     pricePerKgCents: integer('price_per_kg_cents').notNull(),
     market: text('market').notNull(),
   },
-  (table) => [index('market_prices_by_crop').on(table.cropId, table.date)],
+  (table) => [
+    index('market_prices_by_crop').on(table.cropId, table.date),
+    index('market_prices_by_date').on(table.date),
+  ],
 );
 export type MarketPrice = typeof marketPrices.$inferSelect;

@@ -1,7 +1,9 @@
 export type HarvestsRoutes = {
-  Harvests: undefined;
+  Harvests: { batchId?: string } | undefined;
   Harvest: { pickingId: string };
   HarvestForm: { pickingId?: string; batchId?: string; tunnelId?: string } | undefined;
+  UnpricedHarvests: undefined;
 };
 
-export type HarvestsErrorCode = never;
+export type HarvestsErrorCode =
+  'harvests.errors.noWeight' | 'harvests.errors.negativeValue' | 'harvests.errors.futureTime';

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 
 import type { DateRange } from '@/domain/dates';
 import type { HarvestTotals } from '@/domain/harvests';
@@ -44,11 +44,19 @@ const buyerSalesColumns = {
 
 /** Groups the harvest lines by date and buyer, newest first. */
 export function listSales(db: Db, filter: HarvestFilter, limit: number): Promise<Sale[]> {
+  const isSold = and(buildHarvestCondition(filter), gt(harvests.marketableGrams, 0));
+  // `limit` sales span at most `limit` dates, so older lines need no grouping.
+  const latestDates = db
+    .selectDistinct({ date: harvests.date })
+    .from(harvests)
+    .where(isSold)
+    .orderBy(desc(harvests.date))
+    .limit(limit);
   return db
     .select({ ...buyerSalesColumns, date: harvests.date })
     .from(harvests)
     .leftJoin(buyers, eq(buyers.id, harvests.buyerId))
-    .where(and(buildHarvestCondition(filter), gt(harvests.marketableGrams, 0)))
+    .where(and(isSold, inArray(harvests.date, latestDates)))
     .groupBy(harvests.date, harvests.buyerId)
     .orderBy(desc(harvests.date), desc(harvests.buyerId))
     .limit(limit);

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Grade, IdList } from '@/types/records';
@@ -26,6 +27,9 @@ export const harvests = sqliteTable(
     index('harvests_by_trace_code').on(table.traceCode),
     index('harvests_by_date').on(table.date, table.pickingId),
     index('harvests_by_batch').on(table.batchId, table.date),
+    index('harvests_without_price')
+      .on(table.date, table.pickingId)
+      .where(sql`price_per_kg_cents is null`),
     // Covers the buyers' balances, which sum every line.
     index('harvests_by_buyer').on(
       table.buyerId,

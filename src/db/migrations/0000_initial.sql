@@ -73,9 +73,10 @@ CREATE TABLE `harvests` (
 --> statement-breakpoint
 CREATE INDEX `harvests_by_picking` ON `harvests` (`picking_id`);--> statement-breakpoint
 CREATE INDEX `harvests_by_trace_code` ON `harvests` (`trace_code`);--> statement-breakpoint
-CREATE INDEX `harvests_by_date` ON `harvests` (`date`);--> statement-breakpoint
+CREATE INDEX `harvests_by_date` ON `harvests` (`date`,`picking_id`);--> statement-breakpoint
 CREATE INDEX `harvests_by_batch` ON `harvests` (`batch_id`,`date`);--> statement-breakpoint
-CREATE INDEX `harvests_by_buyer` ON `harvests` (`buyer_id`,`date`);--> statement-breakpoint
+CREATE INDEX `harvests_without_price` ON `harvests` (`date`,`picking_id`) WHERE price_per_kg_cents is null;--> statement-breakpoint
+CREATE INDEX `harvests_by_buyer` ON `harvests` (`buyer_id`,`deleted`,`date`,`marketable_grams`,`price_per_kg_cents`);--> statement-breakpoint
 CREATE TABLE `market_prices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -90,6 +91,7 @@ CREATE TABLE `market_prices` (
 );
 --> statement-breakpoint
 CREATE INDEX `market_prices_by_crop` ON `market_prices` (`crop_id`,`date`);--> statement-breakpoint
+CREATE INDEX `market_prices_by_date` ON `market_prices` (`date`);--> statement-breakpoint
 CREATE TABLE `phi_overrides` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,

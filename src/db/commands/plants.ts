@@ -14,6 +14,7 @@ import { listRecordsByIds } from '../queries/records';
 import { batches, plants, type Plant } from '../schema';
 import { isInList, isLivingPlant } from '../sql';
 import type { Db, RecordChanges, Transaction } from '../types';
+import { savePhotoChanges } from './photos';
 import { applyPlantEffects } from './plantEffects';
 
 export interface BulkResult {
@@ -31,6 +32,20 @@ async function getCompletedBatchIds(db: Db): Promise<Set<string>> {
     .from(batches)
     .where(eq(batches.status, 'completed'));
   return new Set(completed.map((batch) => batch.id));
+}
+
+async function assertEditable(db: Db, selectedPlants: readonly Plant[]): Promise<void> {
+  const completedBatchIds = await getCompletedBatchIds(db);
+  if (selectedPlants.some((plant) => completedBatchIds.has(plant.batchId)))
+    throw new RuleError('batches.errors.readOnly');
+}
+
+/** Returns the plants that exist. It refuses when none does, or when one is in a completed batch. */
+export async function getEditablePlants(db: Db, plantIds: readonly string[]): Promise<Plant[]> {
+  const selectedPlants = await listExistingPlants(db, plantIds);
+  if (selectedPlants.length === 0) throw new RuleError('common.errors.recordMissing');
+  await assertEditable(db, selectedPlants);
+  return selectedPlants;
 }
 
 /** Returns the ended plants whose bag was deleted, or was planted again after they ended. */
@@ -105,14 +120,24 @@ export async function changePlants(
   return { changedCount: changed.length, skippedCounts };
 }
 
+export async function addPlantPhoto(
+  transaction: Transaction,
+  plantId: string,
+  photoId: string,
+): Promise<void> {
+  await getEditablePlants(transaction.db, [plantId]);
+  await savePhotoChanges(
+    transaction,
+    { ownerType: 'plant', ownerId: plantId },
+    { addedIds: [photoId], removedIds: [] },
+  );
+}
+
 export async function deletePlants(
   transaction: Transaction,
   plantIds: readonly string[],
 ): Promise<void> {
-  const selectedPlants = await listExistingPlants(transaction.db, plantIds);
-  const completedBatchIds = await getCompletedBatchIds(transaction.db);
-  if (selectedPlants.some((plant) => completedBatchIds.has(plant.batchId)))
-    throw new RuleError('batches.errors.readOnly');
+  await assertEditable(transaction.db, await listExistingPlants(transaction.db, plantIds));
   await transaction.delete('plant', plantIds);
   await applyPlantEffects(transaction, { enteredStage: [], endedIds: plantIds });
 }

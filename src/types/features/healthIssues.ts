@@ -1,5 +1,6 @@
 export type HealthIssuesRoutes = {
   HealthIssues: undefined;
+  HealthIssue: { reportId: string };
   HealthIssueForm: { plantIds: string[] } | { reportId: string };
 };
 

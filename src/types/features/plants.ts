@@ -1,6 +1,9 @@
 export type PlantsRoutes = {
   Plant: { plantId: string };
+  PlantGrowth: { plantId: string };
+  PlantTimeline: { plantId: string };
+  PlantPhoto: undefined;
   MeasurementForm: { plantId?: string; measurementId?: string } | undefined;
 };
 
-export type PlantsErrorCode = never;
+export type PlantsErrorCode = 'plants.errors.emptyMeasurement';

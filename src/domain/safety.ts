@@ -8,6 +8,8 @@ export const MAX_PHI_DAYS = 365;
 /** The re-entry interval (REI) or the pre-harvest interval (PHI). */
 export type IntervalType = 'rei' | 'phi';
 
+export const INTERVAL_TYPES: readonly IntervalType[] = ['rei', 'phi'];
+
 export interface Intervals {
   reiHours: number;
   phiDays: number;

@@ -26,6 +26,8 @@ export const ALTERNATE_UNITS: Record<ProductUnit, ProductUnit> = {
   mL: 'L',
 };
 
+export const SMALL_UNITS: Record<ProductUnit, ProductUnit> = { kg: 'g', g: 'g', L: 'mL', mL: 'mL' };
+
 const EXPIRY_ALERT_DAYS = 30;
 const NO_EXPIRY = '9999-12-31';
 

@@ -6,9 +6,10 @@ import { isConvertible, suggestLot } from '@/domain/stock';
 import type { Instant, ProductUnit } from '@/types/records';
 
 import { findRecord, getRecord } from '../queries/records';
-import { getLotBalance, getProductStock } from '../queries/stock';
+import { findLatestLotId, getLotBalance, getProductStock } from '../queries/stock';
 import type { Application, Product } from '../schema';
 import type { Db, RecordFields, Transaction } from '../types';
+import { assertAmounts } from './amounts';
 import { savePhotoChanges } from './photos';
 
 /** One product in a tank. */
@@ -40,7 +41,7 @@ export interface TankInput extends Omit<SharedFields, 'tankId' | 'appliedAt'> {
 
 export interface StockShortage {
   product: Product;
-  /** Null when the product has no lot in stock. */
+  /** The lot to recount. Null when there is none. */
   lotId: string | null;
   availableBaseUnits: number;
   requiredBaseUnits: number;
@@ -78,9 +79,8 @@ async function resolveLotId(
         requiredBaseUnits,
       );
   if (lot?.productId !== product.id) {
-    throw new StockShortageError({
-      product,
-      lotId: null,
+    const lotId = await findLatestLotId(db, product.id);
+ throw new StockShortageError({ product, lotId,
       availableBaseUnits: 0,
       requiredBaseUnits,
     });
@@ -99,6 +99,7 @@ async function saveLine(
   { applicationId, ...line }: TankLine & SharedFields,
 ): Promise<string> {
   const { db } = transaction;
+  assertAmounts(line.actualDoseBaseUnits, line.reiHours ?? 0, line.phiDays ?? 0);
   const previous = applicationId ? await getRecord(db, 'application', applicationId) : null;
   // A deleted product is accepted, so that its old applications can be corrected.
   const product = await findRecord(db, 'product', line.productId);

@@ -5,6 +5,7 @@ import type { CalendarDate } from '@/types/records';
 import { getRecord } from '../queries/records';
 import { findLotExpense, getLotBalance } from '../queries/stock';
 import type { Db, RecordFields, Transaction } from '../types';
+import { assertAmounts } from './amounts';
 import { assertNotInFuture } from './logDates';
 
 export interface LotInput extends RecordFields<'stockLot'> {
@@ -12,9 +13,10 @@ export interface LotInput extends RecordFields<'stockLot'> {
   costCents?: number | null;
 }
 
-export interface AdjustmentInput extends Omit<RecordFields<'stockAdjustment'>, 'deltaBaseUnits'> {
-  /** What a recount found in the lot, or what a write-off removes from it. */
-  quantityBaseUnits: number;
+export interface Recount {
+  lotId: string;
+  countedBaseUnits: number;
+  note?: string | null;
 }
 
 async function assertBalanceCovers(
@@ -58,6 +60,7 @@ export async function saveLot(
   lotId?: string,
 ): Promise<string> {
   const { db } = transaction;
+  assertAmounts(fields.receivedBaseUnits, costCents ?? 0);
   assertNotInFuture(transaction, fields.receivedOn);
   const product = await getRecord(db, 'product', fields.productId);
   if (lotId) {
@@ -83,23 +86,20 @@ export async function deleteLot(transaction: Transaction, lotId: string): Promis
   await transaction.delete('stockLot', [lotId]);
 }
 
-/** Stores a recount or write-off as a difference, so that it merges with another phone's use. */
-export async function saveAdjustment(
-  transaction: Transaction,
-  { quantityBaseUnits, ...fields }: AdjustmentInput,
-  adjustmentId?: string,
-): Promise<string> {
+export async function saveAdjustment(transaction: Transaction, fields: RecordFields<'stockAdjustment'>, adjustmentId?: string): Promise<string> {
   const { db } = transaction;
   assertNotInFuture(transaction, fields.date);
   const lot = await getRecord(db, 'stockLot', fields.lotId);
-  const previousDelta = adjustmentId
-    ? (await getRecord(db, 'stockAdjustment', adjustmentId)).deltaBaseUnits
-    : 0;
-  const unadjustedBalance = (await getLotBalance(db, lot.id)) - previousDelta;
-  const deltaBaseUnits =
-    fields.type === 'recount' ? quantityBaseUnits - unadjustedBalance : -quantityBaseUnits;
-  await assertBalanceCovers(db, lot.id, previousDelta - deltaBaseUnits);
-  return transaction.save('stockAdjustment', adjustmentId, { ...fields, deltaBaseUnits });
+  const previous = adjustmentId ? await getRecord(db, 'stockAdjustment', adjustmentId) : null;
+  await assertBalanceCovers(db, lot.id, (previous?.deltaBaseUnits ?? 0) - fields.deltaBaseUnits);
+  return transaction.save('stockAdjustment', adjustmentId, fields);
+}
+
+/** Stores the difference, not the count, so that it merges with another phone's use. */
+export async function recountLot(transaction: Transaction, { lotId, countedBaseUnits, note }: Recount): Promise<string> {
+  assertAmounts(countedBaseUnits);
+  const deltaBaseUnits = countedBaseUnits - (await getLotBalance(transaction.db, lotId));
+  return saveAdjustment(transaction, { lotId, type: 'recount', deltaBaseUnits, date: transaction.today, note });
 }
 
 export function deleteAdjustment(transaction: Transaction, adjustmentId: string): Promise<void> {

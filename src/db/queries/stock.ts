@@ -73,6 +73,16 @@ export async function getLotBalance(db: Db, lotId: string): Promise<number> {
   return lot?.balanceBaseUnits ?? 0;
 }
 
+export async function findLatestLotId(db: Db, productId: string): Promise<string | null> {
+  const [lot] = await db
+    .select({ id: stockLots.id })
+    .from(stockLots)
+    .where(and(eq(stockLots.productId, productId), isNotDeleted(stockLots)))
+    .orderBy(desc(stockLots.receivedOn))
+    .limit(1);
+  return lot?.id ?? null;
+}
+
 export async function findLotExpense(db: Db, lotId: string): Promise<Expense | null> {
   const [expense] = await db
     .select()

@@ -16,7 +16,6 @@ export function PrintSignButton({ restriction }: { restriction: Restriction }): 
   const farmName = useFarmName();
   const [language] = useLanguage();
   const printing = useMutation({
-    networkMode: 'always',
     async mutationFn() {
       const sign = buildDoorSign(restriction, { farmName, language });
       await documents.printHtml(await renderWithFonts(sign, fonts));

@@ -1,0 +1,162 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { saveCrop } from '@/db/commands/crops';
+import { saveLot } from '@/db/commands/stock';
+import { listRecentApplications } from '@/db/queries/applications';
+import { buildBatch, buildPlantedTunnel } from '@dev/testing/builders';
+import { buildSpray, buildStock } from '@dev/testing/inputBuilders';
+import { fillField, pickDate, pickOption, pressButton, renderApp } from '@dev/testing/renderApp';
+import { createTestPhone } from '@dev/testing/testPhone';
+
+let phone, target;
+
+async function openForm(session) {
+  await renderApp(phone, { route: 'ApplicationForm', params: { target }, session });
+  await pickOption('Product', 'Copper fungicide');
+}
+
+async function fillSpray(dose) {
+  await fillField('Actual dose', dose);
+  await fillField('No entry for', '24');
+  await fillField('No harvest for', '7');
+}
+
+async function saveForm() {
+  await pressButton('Save application');
+  await waitFor(() => expect(screen.queryByText('Save application')).toBeNull());
+  return phone.read(listRecentApplications, 10);
+}
+
+beforeEach(async () => {
+  phone = await createTestPhone();
+  target = { targetType: 'tunnel', targetId: (await phone.write(buildPlantedTunnel)).tunnelId };
+});
+
+describe('the first use of a pesticide', () => {
+  let stock;
+
+  beforeEach(async () => {
+    stock = await phone.write(buildStock);
+  });
+
+  test('shows the stock left and the reopening times before saving', async () => {
+    await openForm();
+    await fillSpray('0.24');
+    expect(screen.getByText('Leaves 1.76 L · No entry until Tomorrow, 7:20 AM · No harvest until 16 Jan, 7:20 AM')).toBeOnTheScreen();
+  });
+
+  test('saves a dose in the other unit', async () => {
+    await openForm();
+    await pressButton('L. Change to mL');
+    await fillSpray('250');
+    expect(await saveForm()).toMatchObject([{ actualDoseBaseUnits: 250_000, unit: 'mL', reiHours: 24, phiDays: 7 }]);
+  });
+
+  test('asks for both intervals', async () => {
+    await openForm();
+    await pressButton('Save application');
+    expect(await screen.findAllByText(/Copy this from the product label/)).toHaveLength(2);
+  });
+
+  test('flags a dose that is far from the plan', async () => {
+    await openForm();
+    await fillField('Planned dose', '0.2');
+    await fillField('Actual dose', '0.24');
+    expect(screen.getByText('20% more than planned')).toBeOnTheScreen();
+  });
+
+  test('works the dose out from the rate and the water', async () => {
+    await openForm();
+    await fillSpray('');
+    await pressButton('Rate × water');
+    await fillField('Rate on the label', '10');
+    await fillField('Water in the tank', '80');
+    await pressButton('Use this dose');
+    expect(await saveForm()).toMatchObject([{ actualDoseBaseUnits: 80_000, waterMl: 80_000 }]);
+  });
+
+  test('refuses a humidity of 120', async () => {
+    await openForm();
+    await pressButton('Photo and conditions');
+    await fillField('Humidity', '120');
+    await pressButton('Save application');
+    expect(await screen.findByText('This cannot be more than 100.')).toBeOnTheScreen();
+  });
+
+  test('refuses a time in the future', async () => {
+    await openForm();
+    await fillSpray('1');
+    await pressButton('Time, operator and reason');
+    await pickDate('Time', '2027-01-09T18:00');
+    await pressButton('Save application');
+    expect(await screen.findByText('This cannot be in the future.')).toBeOnTheScreen();
+  });
+
+  test('takes the dose from the chosen lot', async () => {
+    const lotId = await phone.write(saveLot, { productId: stock.productId, lotNumber: 'CF-3000', receivedBaseUnits: 1_000_000, receivedOn: '2027-01-09' });
+    await openForm();
+    await pressButton('Change lot');
+    await pressButton('Lot CF-3000');
+    await screen.findByText('Lot CF-3000 · 1 L in stock');
+    await fillSpray('1');
+    expect(await saveForm()).toMatchObject([{ lotId }]);
+  });
+
+  test('saves a second product in the same tank', async () => {
+    await phone.write(buildStock, { name: 'Wetting agent', type: 'other' });
+    await openForm();
+    await fillSpray('1');
+    await pressButton('Add another product to this tank');
+    await pickOption('Product', 'Wetting agent');
+    fireEvent.changeText(screen.getAllByLabelText('Actual dose')[1], '0.05');
+    const [first, second] = await saveForm();
+    expect(second).toMatchObject({ productName: 'Wetting agent', actualDoseBaseUnits: 50_000, tankId: first.tankId });
+  });
+
+  test.each([
+    ['Receive stock', 'Quantity received'],
+    ['Recount', 'Counted now'],
+  ])('lets a blocked worker %s and return to the intact form', async (action, quantityLabel) => {
+    await openForm({ isWorkerMode: true });
+    await fillSpray('3');
+    await pressButton('Save application');
+    await pressButton(action);
+    await fillField(quantityLabel, '5');
+    await pressButton('Save');
+    await screen.findByText(/5 L in stock/);
+    expect(await saveForm()).toMatchObject([{ actualDoseBaseUnits: 3_000_000, phiDays: 7 }]);
+  });
+});
+
+test('an expired lot shows a warning', async () => {
+  await phone.write(buildStock, { expiry: '2027-01-08' });
+  await openForm();
+  expect(await screen.findByText('Expired lot · Expiry 8 Jan')).toBeOnTheScreen();
+});
+
+describe('intervals prefilled from the last use', () => {
+  beforeEach(async () => {
+    await phone.write(buildSpray, { ...target, reiHours: 12, phiDays: 7 });
+    await phone.write(buildStock, { name: 'Mite spray' });
+    const cropId = await phone.write(saveCrop, { name: 'Cucumber', daysToHarvest: 35 });
+    await phone.write(buildBatch, { name: 'Salad cucumber', cropId });
+    await openForm();
+    await screen.findByDisplayValue('7');
+  });
+
+  test('are cleared when the target is another crop', async () => {
+    await pickOption('Applied to', 'Salad cucumber');
+    await waitFor(() => expect(screen.getByLabelText('No harvest for')).toHaveDisplayValue(''));
+  });
+
+  test('are cleared when the product changes', async () => {
+    await pickOption('Product', 'Mite spray');
+    expect(screen.getByLabelText('No harvest for')).toHaveDisplayValue('');
+  });
+
+  test('do not replace a typed value when the target changes', async () => {
+    await fillField('No harvest for', '14');
+    await pickOption('Applied to', 'Red pepper');
+    expect(screen.getByLabelText('No harvest for')).toHaveDisplayValue('14');
+  });
+});

@@ -1,0 +1,73 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildPlantedTunnel } from '@dev/testing/builders';
+import { buildSpray } from '@dev/testing/inputBuilders';
+import { fillField, pressButton, renderApp } from '@dev/testing/renderApp';
+import { createTestPhone } from '@dev/testing/testPhone';
+
+let phone, farm;
+
+beforeEach(async () => {
+  phone = await createTestPhone();
+  farm = await phone.write(buildPlantedTunnel);
+  await phone.write(buildSpray, { targetType: 'tunnel', targetId: farm.tunnelId, reiHours: 4, phiDays: 7 });
+});
+
+test('Today shows No entry before Do not harvest', async () => {
+  await renderApp(phone);
+  await screen.findByText('Do not harvest: Red pepper');
+  const titles = screen.getAllByText(/^(No entry|Do not harvest):/).map((title) => title.props.children);
+  expect(titles).toEqual(['No entry: T1', 'Do not harvest: Red pepper']);
+});
+
+test('No entry clears by itself', async () => {
+  const device = await renderApp(phone);
+  await screen.findByText('Until Today, 11:20 AM');
+  phone.clock.setTime('2027-01-09T11:20');
+  await act(async () => device.emitEvent('foreground'));
+  await waitFor(() => expect(screen.queryByText('No entry: T1')).toBeNull());
+});
+
+test('a worker can print the door sign', async () => {
+  const device = await renderApp(phone, { session: { isWorkerMode: true } });
+  await pressButton('No entry: T1');
+  await pressButton('Print door sign');
+  await waitFor(() => expect(device.documents[0]?.html).toContain('Until 9 Jan 2027, 11:20 AM'));
+});
+
+test('a failed print says so', async () => {
+  const device = await renderApp(phone);
+  device.documentError = new Error('No print service');
+  await pressButton('No entry: T1');
+  await pressButton('Print door sign');
+  expect(await screen.findByText('The sign was not printed. Try again.')).toBeOnTheScreen();
+});
+
+describe('a harvest that turns out to be inside a PHI', () => {
+  beforeEach(async () => {
+    await phone.write(async (transaction) =>
+      transaction.create('harvest', {
+        pickingId: transaction.createId(),
+        traceCode: 'K7M2',
+        batchId: farm.batchId,
+        buyerId: await transaction.create('buyer', { name: 'Green Basket' }),
+        date: transaction.today,
+        grade: 'gradeA',
+        marketableGrams: 80_000,
+        wasteGrams: 0,
+      }),
+    );
+    await renderApp(phone);
+  });
+
+  test('shows on Today with its buyer', async () => {
+    expect(await screen.findByText('Red pepper · 80 kg · 9 Jan · Sold to Green Basket')).toBeOnTheScreen();
+  });
+
+  test('leaves Today once it has a reason', async () => {
+    await pressButton('Harvested inside a waiting period');
+    await fillField('Reason to harvest anyway', 'Buyer told, crates recalled');
+    await pressButton('Save with this reason');
+    await waitFor(() => expect(screen.queryByText('Harvested inside a waiting period')).toBeNull());
+  });
+});

@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import { extractText } from 'unpdf';
 
 import { DAY_MS, toCalendarDate, toInstant } from '@/domain/dates';
@@ -17,7 +19,10 @@ async function fillApplication(phone: Phone, productName: string, dose: string) 
   await phone.fillField('Actual dose', dose);
 }
 
-test('acceptance 7: applying 3 L from a lot of 2 L is blocked', async ({ seedFarm, signInPhone }) => {
+test('acceptance 7: applying 3 L from a lot of 2 L is blocked', async ({
+  seedFarm,
+  signInPhone,
+}) => {
   await seedFarm(buildPlantedTunnel);
   await seedFarm((transaction) => buildStock(transaction, { receivedBaseUnits: 2_000_000 }));
   const phone = await signInPhone();
@@ -28,13 +33,24 @@ test('acceptance 7: applying 3 L from a lot of 2 L is blocked', async ({ seedFar
   await phone.fillField('No harvest for', '7');
   await phone.tapButton('Save application');
 
-  await expect(phone.page.getByRole('dialog', { name: 'Not enough stock' })).toContainText('3 LNeeded2 LIn the lot');
+  await expect(phone.page.getByRole('dialog', { name: 'Not enough stock' })).toContainText(
+    '3 LNeeded2 LIn the lot',
+  );
 });
 
-test('acceptance 9: applying 1 of 6 with reorder level 5 shows an alert on Today', async ({ seedFarm, signInPhone }) => {
+test('acceptance 9: applying 1 of 6 with reorder level 5 shows an alert on Today', async ({
+  seedFarm,
+  signInPhone,
+}) => {
   await seedFarm(buildPlantedTunnel);
   await seedFarm((transaction) =>
-    buildStock(transaction, { name: 'Calcium nitrate', type: 'fertilizer', unit: 'kg', reorderLevelBaseUnits: 5_000_000, receivedBaseUnits: 6_000_000 }),
+    buildStock(transaction, {
+      name: 'Calcium nitrate',
+      type: 'fertilizer',
+      unit: 'kg',
+      reorderLevelBaseUnits: 5_000_000,
+      receivedBaseUnits: 6_000_000,
+    }),
   );
   const phone = await signInPhone();
   await phone.setOffline(true);
@@ -50,8 +66,17 @@ test('a repeated spray takes 8 taps from Today', async ({ seedFarm, signInPhone 
   await seedFarm(async (transaction) => {
     const appliedAt = toInstant(Date.now() - 20 * DAY_MS);
     const { tunnelId, bagIds } = await buildTunnel(transaction);
-    await buildActiveBatch(transaction, { bagIds, plantedOn: toCalendarDate(Date.now() - 30 * DAY_MS) });
-    await buildSpray(transaction, { targetType: 'tunnel', targetId: tunnelId, appliedAt, reiHours: 24, phiDays: 7 });
+    await buildActiveBatch(transaction, {
+      bagIds,
+      plantedOn: toCalendarDate(Date.now() - 30 * DAY_MS),
+    });
+    await buildSpray(transaction, {
+      targetType: 'tunnel',
+      targetId: tunnelId,
+      appliedAt,
+      reiHours: 24,
+      phiDays: 7,
+    });
   });
   const phone = await signInPhone();
 
@@ -65,13 +90,15 @@ test('a repeated spray takes 8 taps from Today', async ({ seedFarm, signInPhone 
 
 test('the door sign prints on one page', async ({ seedFarm, signInPhone }) => {
   const { tunnelId } = await seedFarm(buildPlantedTunnel);
-  await seedFarm((transaction) => buildSpray(transaction, { targetType: 'tunnel', targetId: tunnelId, reiHours: 24 }));
+  await seedFarm((transaction) =>
+    buildSpray(transaction, { targetType: 'tunnel', targetId: tunnelId, reiHours: 24 }),
+  );
   const phone = await signInPhone();
 
   await phone.tapButton('No entry: T1');
   await phone.tapButton('Print door sign');
   const pdf = await phone.takeSharedPdf();
-  require('node:fs').writeFileSync('/tmp/inputs-sign.pdf', pdf); // TEMP
+  await writeFile(test.info().outputPath('door-sign.pdf'), pdf);
 
   const { totalPages, text } = await extractText(new Uint8Array(pdf), { mergePages: true });
   expect(totalPages).toBe(1);

@@ -30,19 +30,42 @@ const FUNGICIDE: Treatment = {
     { key: 'wettingAgent', rateBaseUnits: 5000 },
   ],
 };
-const INSECTICIDE: Treatment = { method: 'spray', reason: 'Thrips', products: [{ key: 'thripstop', rateBaseUnits: 10_000, reiHours: 12, phiDays: 10 }] };
-const FRUIT_SET: Treatment = { method: 'spray', reason: 'Flower drop', products: [{ key: 'bloomset', rateBaseUnits: 4000, reiHours: 4, phiDays: 3 }] };
-const DRENCH: Treatment = { method: 'drench', reason: 'After transplanting', products: [{ key: 'calciumNitrate', rateBaseUnits: 25_000 }] };
+const INSECTICIDE: Treatment = {
+  method: 'spray',
+  reason: 'Thrips',
+  products: [{ key: 'thripstop', rateBaseUnits: 10_000, reiHours: 12, phiDays: 10 }],
+};
+const FRUIT_SET: Treatment = {
+  method: 'spray',
+  reason: 'Flower drop',
+  products: [{ key: 'bloomset', rateBaseUnits: 4000, reiHours: 4, phiDays: 3 }],
+};
+const DRENCH: Treatment = {
+  method: 'drench',
+  reason: 'After transplanting',
+  products: [{ key: 'calciumNitrate', rateBaseUnits: 25_000 }],
+};
 
 const TREATMENT_SCHEDULE: [daysAfterPlanting: number, treatment: Treatment][] = [
-  [3, DRENCH], [10, INSECTICIDE], [19, FUNGICIDE], [31, INSECTICIDE], [41, FRUIT_SET], [45, FUNGICIDE], [58, FUNGICIDE],
+  [3, DRENCH],
+  [10, INSECTICIDE],
+  [19, FUNGICIDE],
+  [31, INSECTICIDE],
+  [41, FRUIT_SET],
+  [45, FUNGICIDE],
+  [58, FUNGICIDE],
 ];
 
 /** Longer than every PHI above, so that no past harvest falls inside one. */
 const DAYS_BEFORE_HARVEST = 11;
 const WATER_ML_PER_BAG = 100;
 
-function buildTank(demo: StockedFarm, batch: DemoBatch, { products, ...fields }: Treatment, dosePercent = 100): TankInput {
+function buildTank(
+  demo: StockedFarm,
+  batch: DemoBatch,
+  { products, ...fields }: Treatment,
+  dosePercent = 100,
+): TankInput {
   const waterMl = batch.bagCount * WATER_ML_PER_BAG;
   const lines = products.map(({ key, rateBaseUnits, ...intervals }): TankLine => {
     const plannedDoseBaseUnits = calculateDose({ rateBaseUnits, perWaterMl: 10_000, waterMl });
@@ -68,12 +91,19 @@ function buildTank(demo: StockedFarm, batch: DemoBatch, { products, ...fields }:
 }
 
 async function seedTreatments(demo: StockedFarm, batch: DemoBatch): Promise<void> {
-  const lastDay = Math.min(Math.max(...batch.stageDays) - DAYS_BEFORE_HARVEST, batch.plantedDaysAgo - 1);
+  const lastDay = Math.min(
+    Math.max(...batch.stageDays) - DAYS_BEFORE_HARVEST,
+    batch.plantedDaysAgo - 1,
+  );
   for (const [day, treatment] of TREATMENT_SCHEDULE) {
     if (day > lastDay) return;
     const isOverdosed = batch === demo.batches.yellowPepper && treatment === FRUIT_SET;
     const tank = buildTank(demo, batch, treatment, isOverdosed ? 125 : 100);
-    await demo.writeOn(batch.plantedDaysAgo - day, (transaction) => saveTank(transaction, tank), '16:30');
+    await demo.writeOn(
+      batch.plantedDaysAgo - day,
+      (transaction) => saveTank(transaction, tank),
+      '16:30',
+    );
   }
 }
 
@@ -92,8 +122,16 @@ function adjustLatestLot(
 export async function seedInputs(farm: DemoFarm): Promise<void> {
   const demo = { ...farm, productIds: await seedProducts(farm) };
   for (const batch of Object.values(demo.batches)) await seedTreatments(demo, batch);
-  await adjustLatestLot(demo, 'calciumNitrate', 9, { type: 'writeOff', deltaBaseUnits: -2_000_000, note: 'Bag got wet' });
-  await adjustLatestLot(demo, 'thripstop', 6, { type: 'recount', deltaBaseUnits: -15_000, note: 'Monthly count' });
+  await adjustLatestLot(demo, 'calciumNitrate', 9, {
+    type: 'writeOff',
+    deltaBaseUnits: -2_000_000,
+    note: 'Bag got wet',
+  });
+  await adjustLatestLot(demo, 'thripstop', 6, {
+    type: 'recount',
+    deltaBaseUnits: -15_000,
+    note: 'Monthly count',
+  });
 
   const appliedAt = toInstant(Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS - HOUR_MS);
   const runningSpray = { ...buildTank(demo, demo.batches.redPepper, FUNGICIDE), appliedAt };

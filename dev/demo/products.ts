@@ -15,37 +15,110 @@ interface ProductPlan extends Omit<RecordFields<'product'>, 'reorderLevelBaseUni
   deliveries: [daysAgo: number, quantity: number][];
 }
 
-const FERTILIZER = { type: 'fertilizer', unit: 'kg', supplier: 'Uva Grow Supplies', supplierContact: '057 000 0142', shelfLifeDays: 720 } as const;
-const PESTICIDE = { type: 'pesticide', unit: 'L', supplier: 'Hillside Agro Centre', supplierContact: '057 000 0318', shelfLifeDays: 540 } as const;
+const FERTILIZER = {
+  type: 'fertilizer',
+  unit: 'kg',
+  supplier: 'Uva Grow Supplies',
+  supplierContact: '057 000 0142',
+  shelfLifeDays: 720,
+} as const;
+const PESTICIDE = {
+  type: 'pesticide',
+  unit: 'L',
+  supplier: 'Hillside Agro Centre',
+  supplierContact: '057 000 0318',
+  shelfLifeDays: 540,
+} as const;
 
 /** The pesticides, their ingredients and the suppliers are made up. */
 export const PRODUCT_PLANS = {
   calciumNitrate: {
-    ...FERTILIZER, name: 'Calcium nitrate', reorderLevel: 20, lotPrefix: 'CN', rupeesPerUnit: 380,
-    deliveries: [[390, 100], [300, 100], [225, 100], [150, 100], [75, 100], [20, 100]],
+    ...FERTILIZER,
+    name: 'Calcium nitrate',
+    reorderLevel: 20,
+    lotPrefix: 'CN',
+    rupeesPerUnit: 380,
+    deliveries: [
+      [390, 100],
+      [300, 100],
+      [225, 100],
+      [150, 100],
+      [75, 100],
+      [20, 100],
+    ],
   },
   solubleNpk: {
-    ...FERTILIZER, name: 'Soluble NPK mix', reorderLevel: 20, lotPrefix: 'NPK', rupeesPerUnit: 520,
-    deliveries: [[390, 100], [325, 100], [255, 100], [180, 100], [105, 100], [45, 100]],
+    ...FERTILIZER,
+    name: 'Soluble NPK mix',
+    reorderLevel: 20,
+    lotPrefix: 'NPK',
+    rupeesPerUnit: 520,
+    deliveries: [
+      [390, 100],
+      [325, 100],
+      [255, 100],
+      [180, 100],
+      [105, 100],
+      [45, 100],
+    ],
   },
   magnesiumSulphate: {
-    ...FERTILIZER, name: 'Magnesium sulphate', reorderLevel: 10, lotPrefix: 'MS', rupeesPerUnit: 180,
-    deliveries: [[390, 100], [200, 100], [60, 50]],
+    ...FERTILIZER,
+    name: 'Magnesium sulphate',
+    reorderLevel: 10,
+    lotPrefix: 'MS',
+    rupeesPerUnit: 180,
+    deliveries: [
+      [390, 100],
+      [200, 100],
+      [60, 50],
+    ],
   },
   leafguard: {
-    ...PESTICIDE, name: 'Leafguard 50 SC', activeIngredient: 'Cuprazole 500 g/L', registrationNumber: 'DEMO-F-2041',
-    reorderLevel: 0.5, lotPrefix: 'LG', rupeesPerUnit: 7800, deliveries: [[380, 1], [140, 1.5], [12, 1]],
+    ...PESTICIDE,
+    name: 'Leafguard 50 SC',
+    activeIngredient: 'Cuprazole 500 g/L',
+    registrationNumber: 'DEMO-F-2041',
+    reorderLevel: 0.5,
+    lotPrefix: 'LG',
+    rupeesPerUnit: 7800,
+    deliveries: [
+      [380, 1],
+      [140, 1.5],
+      [12, 1],
+    ],
   },
   thripstop: {
-    ...PESTICIDE, name: 'Thripstop 20 EC', activeIngredient: 'Velotrin 200 g/L', registrationNumber: 'DEMO-I-1187',
-    reorderLevel: 0.5, lotPrefix: 'TS', rupeesPerUnit: 14_500, deliveries: [[370, 1]],
+    ...PESTICIDE,
+    name: 'Thripstop 20 EC',
+    activeIngredient: 'Velotrin 200 g/L',
+    registrationNumber: 'DEMO-I-1187',
+    reorderLevel: 0.5,
+    lotPrefix: 'TS',
+    rupeesPerUnit: 14_500,
+    deliveries: [[370, 1]],
   },
   bloomset: {
-    ...PESTICIDE, type: 'growthRegulator', unit: 'mL', name: 'Bloomset', activeIngredient: 'Florigate 45 g/L', registrationNumber: 'DEMO-G-0356',
-    reorderLevel: 50, lotPrefix: 'BS', rupeesPerUnit: 9, shelfLifeDays: 378, deliveries: [[360, 500]],
+    ...PESTICIDE,
+    type: 'growthRegulator',
+    unit: 'mL',
+    name: 'Bloomset',
+    activeIngredient: 'Florigate 45 g/L',
+    registrationNumber: 'DEMO-G-0356',
+    reorderLevel: 50,
+    lotPrefix: 'BS',
+    rupeesPerUnit: 9,
+    shelfLifeDays: 378,
+    deliveries: [[360, 500]],
   },
   wettingAgent: {
-    ...PESTICIDE, type: 'other', name: 'Wetting agent', reorderLevel: 0.2, lotPrefix: 'WA', rupeesPerUnit: 2400, deliveries: [[380, 1]],
+    ...PESTICIDE,
+    type: 'other',
+    name: 'Wetting agent',
+    reorderLevel: 0.2,
+    lotPrefix: 'WA',
+    rupeesPerUnit: 2400,
+    deliveries: [[380, 1]],
   },
 } satisfies Record<string, ProductPlan>;
 
@@ -74,7 +147,9 @@ async function seedProduct(timeline: DemoTimeline, plan: ProductPlan): Promise<s
   return productId;
 }
 
-export async function seedProducts(timeline: DemoTimeline): Promise<Record<DemoProductKey, string>> {
+export async function seedProducts(
+  timeline: DemoTimeline,
+): Promise<Record<DemoProductKey, string>> {
   const productIds: Record<string, string> = {};
   for (const [key, plan] of Object.entries<ProductPlan>(PRODUCT_PLANS)) {
     productIds[key] = await seedProduct(timeline, plan);

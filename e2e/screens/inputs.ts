@@ -9,7 +9,9 @@ import type { Phone } from '../support/phone';
 import { findId, type ScreenCase } from '../support/screenCase';
 
 const findProductId = (db: Db, name: string) => findId(db, 'product', eq(products.name, name));
-const getProductParams = async (db: Db) => ({ productId: await findProductId(db, 'Thripstop 20 EC') });
+const getProductParams = async (db: Db) => ({
+  productId: await findProductId(db, 'Thripstop 20 EC'),
+});
 const getLotParams = async (db: Db) => ({
   lotId: await findId(db, 'stockLot', eq(stockLots.productId, await findProductId(db, 'Bloomset'))),
 });
@@ -20,7 +22,10 @@ async function getApplicationParams(db: Db) {
 }
 
 async function getRecountParams(db: Db) {
-  const [recount] = await db.select().from(stockAdjustments).where(eq(stockAdjustments.type, 'recount'));
+  const [recount] = await db
+    .select()
+    .from(stockAdjustments)
+    .where(eq(stockAdjustments.type, 'recount'));
   return { lotId: recount!.lotId, type: 'recount', adjustmentId: recount!.id };
 }
 
@@ -38,17 +43,30 @@ export const inputsScreens: ScreenCase[] = [
     route: 'Tabs',
     prepare: (phone) => phone.getText('Thripstop 20 EC').scrollIntoViewIfNeeded(),
   },
-  { name: 'no-entry', route: 'Tabs', prepare: (phone, t) => phone.tapButton(`${t('safety.rei.title')}: T3`) },
+  {
+    name: 'no-entry',
+    route: 'Tabs',
+    prepare: (phone, t) => phone.tapButton(`${t('safety.rei.title')}: T3`),
+  },
   { name: 'inventory', route: 'Inventory' },
   { name: 'product', route: 'Product', params: getProductParams },
   { name: 'product-form', route: 'ProductForm', params: getProductParams },
   { name: 'lot', route: 'StockLot', params: getLotParams },
   { name: 'receive-stock', route: 'ReceiveStock', params: getProductParams },
-  { name: 'recount', route: 'StockAdjustmentForm', params: async (db: Db) => ({ ...(await getLotParams(db)), type: 'recount' }) },
+  {
+    name: 'recount',
+    route: 'StockAdjustmentForm',
+    params: async (db: Db) => ({ ...(await getLotParams(db)), type: 'recount' }),
+  },
   { name: 'adjustment-form', route: 'StockAdjustmentForm', params: getRecountParams },
   { name: 'applications', route: 'Applications' },
   { name: 'application', route: 'Application', params: getApplicationParams },
-  { name: 'application-delete', route: 'Application', params: getApplicationParams, prepare: (phone, t) => phone.tapButton(t('common.delete')) },
+  {
+    name: 'application-delete',
+    route: 'Application',
+    params: getApplicationParams,
+    prepare: (phone, t) => phone.tapButton(t('common.delete')),
+  },
   { name: 'application-form', route: 'ApplicationForm', prepare: fillSpray },
   {
     name: 'tank-mix',
@@ -79,5 +97,10 @@ export const inputsScreens: ScreenCase[] = [
   },
   { name: 'inventory-empty', farm: 'empty', route: 'Inventory' },
   { name: 'applications-empty', farm: 'empty', route: 'Applications' },
-  { name: 'application-errors', farm: 'empty', route: 'ApplicationForm', prepare: (phone, t) => phone.tapButton(t('applications.save')) },
+  {
+    name: 'application-errors',
+    farm: 'empty',
+    route: 'ApplicationForm',
+    prepare: (phone, t) => phone.tapButton(t('applications.save')),
+  },
 ];

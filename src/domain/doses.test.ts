@@ -1,7 +1,9 @@
 import { calculateDose, getDoseDeviation } from './doses';
 
 test('10 mL per 10 L in 80 L is 80 mL', () => {
-  expect(calculateDose({ rateBaseUnits: 10_000, perWaterMl: 10_000, waterMl: 80_000 })).toBe(80_000);
+  expect(calculateDose({ rateBaseUnits: 10_000, perWaterMl: 10_000, waterMl: 80_000 })).toBe(
+    80_000,
+  );
 });
 
 test.each([

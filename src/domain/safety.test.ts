@@ -25,5 +25,7 @@ test('a PHI of 0 has no window', () => {
 });
 
 test('a window that ends at midnight does not touch the day that starts then', () => {
-  expect(isHarvestInWindow({ date: '2027-07-08', pickedAt: null }, buildWindow(7, '00:00'))).toBe(false);
+  expect(isHarvestInWindow({ date: '2027-07-08', pickedAt: null }, buildWindow(7, '00:00'))).toBe(
+    false,
+  );
 });

@@ -1,6 +1,10 @@
 import { getLotAlert, isConvertible, needsReorder, suggestLot } from './stock';
 
-const buildLot = (expiry, balanceBaseUnits = 1000) => ({ expiry, balanceBaseUnits, receivedOn: '2027-01-01' });
+const buildLot = (expiry, balanceBaseUnits = 1000) => ({
+  expiry,
+  balanceBaseUnits,
+  receivedOn: '2027-01-01',
+});
 
 test.each([
   ['g', 'kg', true],
@@ -13,9 +17,12 @@ test.each([
 test.each([
   [5001, false],
   [5000, true],
-])('a balance of %i against a reorder level of 5000 needs a reorder: %s', (balanceBaseUnits, expected) => {
-  expect(needsReorder({ balanceBaseUnits, reorderLevelBaseUnits: 5000 })).toBe(expected);
-});
+])(
+  'a balance of %i against a reorder level of 5000 needs a reorder: %s',
+  (balanceBaseUnits, expected) => {
+    expect(needsReorder({ balanceBaseUnits, reorderLevelBaseUnits: 5000 })).toBe(expected);
+  },
+);
 
 test.each([
   ['2027-06-30', null],

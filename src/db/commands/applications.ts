@@ -80,10 +80,7 @@ async function resolveLotId(
       );
   if (lot?.productId !== product.id) {
     const lotId = await findLatestLotId(db, product.id);
- throw new StockShortageError({ product, lotId,
-      availableBaseUnits: 0,
-      requiredBaseUnits,
-    });
+    throw new StockShortageError({ product, lotId, availableBaseUnits: 0, requiredBaseUnits });
   }
   const reusableBaseUnits = previous?.lotId === lot.id ? previous.actualDoseBaseUnits : 0;
   const availableBaseUnits = reusableBaseUnits + Math.max(0, await getLotBalance(db, lot.id));

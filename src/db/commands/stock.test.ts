@@ -10,13 +10,23 @@ import { saveProduct } from './products';
 import { deleteAdjustment, deleteLot, recountLot, saveAdjustment, saveLot } from './stock';
 
 const KG = 1_000_000;
-const PRODUCT = { name: 'Calcium nitrate', type: 'fertilizer', unit: 'kg', reorderLevelBaseUnits: 0 };
+const PRODUCT = {
+  name: 'Calcium nitrate',
+  type: 'fertilizer',
+  unit: 'kg',
+  reorderLevelBaseUnits: 0,
+};
 
 let phone, productId, lot, lotId;
 
-const listExpenses = () => phone.read((db) => db.select().from(expenses).where(isNotDeleted(expenses)));
+const listExpenses = () =>
+  phone.read((db) => db.select().from(expenses).where(isNotDeleted(expenses)));
 const writeOffStock = (kilograms, adjustmentId) =>
-  phone.write(saveAdjustment, { lotId, type: 'writeOff', deltaBaseUnits: -kilograms * KG, date: '2027-01-09' }, adjustmentId);
+  phone.write(
+    saveAdjustment,
+    { lotId, type: 'writeOff', deltaBaseUnits: -kilograms * KG, date: '2027-01-09' },
+    adjustmentId,
+  );
 
 beforeEach(async () => {
   phone = await createTestPhone();
@@ -24,11 +34,18 @@ beforeEach(async () => {
   productId = await phone.write(saveProduct, PRODUCT);
   lot = { productId, receivedBaseUnits: 25 * KG, receivedOn: '2027-01-05' };
   lotId = await phone.write(saveLot, { ...lot, costCents: 3_000_000 });
-  await phone.write(saveTank, { targetType: 'tunnel', targetId: tunnelId, method: 'drench', lines: [{ productId, actualDoseBaseUnits: 5 * KG }] });
+  await phone.write(saveTank, {
+    targetType: 'tunnel',
+    targetId: tunnelId,
+    method: 'drench',
+    lines: [{ productId, actualDoseBaseUnits: 5 * KG }],
+  });
 });
 
 test('a cost makes one expense, and using the stock makes none', async () => {
-  expect(await listExpenses()).toMatchObject([{ category: 'inputs', amountCents: 3_000_000, stockLotId: lotId, date: '2027-01-05' }]);
+  expect(await listExpenses()).toMatchObject([
+    { category: 'inputs', amountCents: 3_000_000, stockLotId: lotId, date: '2027-01-05' },
+  ]);
 });
 
 test('correcting the cost changes that expense', async () => {
@@ -53,11 +70,15 @@ test('a cost that two phones add to one lot counts once', async () => {
     await writer.write(saveLot, { ...lot, costCents: 100 }, secondLotId);
   }
   await synchronizeAll(phone, secondPhone);
-  expect((await listExpenses()).filter(({ stockLotId }) => stockLotId === secondLotId)).toHaveLength(1);
+  expect(
+    (await listExpenses()).filter(({ stockLotId }) => stockLotId === secondLotId),
+  ).toHaveLength(1);
 });
 
 test('a lot cannot be corrected to less than was used', async () => {
-  await expect(phone.write(saveLot, { ...lot, receivedBaseUnits: 4 * KG }, lotId)).rejects.toThrow('inventory.errors.belowZero');
+  await expect(phone.write(saveLot, { ...lot, receivedBaseUnits: 4 * KG }, lotId)).rejects.toThrow(
+    'inventory.errors.belowZero',
+  );
 });
 
 test('a recount sets the balance', async () => {
@@ -89,5 +110,7 @@ test('the ledger lists every movement, newest first', async () => {
 });
 
 test('a product with stock cannot change from mass to volume', async () => {
-  await expect(phone.write(saveProduct, { ...PRODUCT, unit: 'L' }, productId)).rejects.toThrow('inventory.errors.unitMismatch');
+  await expect(phone.write(saveProduct, { ...PRODUCT, unit: 'L' }, productId)).rejects.toThrow(
+    'inventory.errors.unitMismatch',
+  );
 });

@@ -86,7 +86,11 @@ export async function deleteLot(transaction: Transaction, lotId: string): Promis
   await transaction.delete('stockLot', [lotId]);
 }
 
-export async function saveAdjustment(transaction: Transaction, fields: RecordFields<'stockAdjustment'>, adjustmentId?: string): Promise<string> {
+export async function saveAdjustment(
+  transaction: Transaction,
+  fields: RecordFields<'stockAdjustment'>,
+  adjustmentId?: string,
+): Promise<string> {
   const { db } = transaction;
   assertNotInFuture(transaction, fields.date);
   const lot = await getRecord(db, 'stockLot', fields.lotId);
@@ -96,10 +100,19 @@ export async function saveAdjustment(transaction: Transaction, fields: RecordFie
 }
 
 /** Stores the difference, not the count, so that it merges with another phone's use. */
-export async function recountLot(transaction: Transaction, { lotId, countedBaseUnits, note }: Recount): Promise<string> {
+export async function recountLot(
+  transaction: Transaction,
+  { lotId, countedBaseUnits, note }: Recount,
+): Promise<string> {
   assertAmounts(countedBaseUnits);
   const deltaBaseUnits = countedBaseUnits - (await getLotBalance(transaction.db, lotId));
-  return saveAdjustment(transaction, { lotId, type: 'recount', deltaBaseUnits, date: transaction.today, note });
+  return saveAdjustment(transaction, {
+    lotId,
+    type: 'recount',
+    deltaBaseUnits,
+    date: transaction.today,
+    note,
+  });
 }
 
 export function deleteAdjustment(transaction: Transaction, adjustmentId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { batches, plants, tunnels } from '../schema';
-import { isNotDeleted } from '../sql';
+import { isInList, isNotDeleted } from '../sql';
 
 /** The columns or values that say where and when a product was applied. */
 export type ApplicationScope = Record<'targetType' | 'targetId' | 'appliedAt', SQLWrapper | string>;
@@ -32,6 +32,22 @@ export function coversBatch(
       where ${plants.batchId} = ${batchId} and ${isNotDeleted(plants)}
         and ${plants.tunnelId} = ${targetId} and ${plants.plantedOn} <= ${date}
         and (${plants.endedOn} is null or ${plants.endedOn} >= ${date})) end`;
+}
+
+/**
+ * Like `coversBatch`, for a search through many applications. It first rules out the tunnels that
+ * never held one of `batchIds`, and the days after a batch was completed.
+ */
+export function coversAnyBatch(scope: ApplicationScope, batchIds: readonly string[]): SQL {
+  const isDirect = sql`${scope.targetType} != 'tunnel'`;
+  return sql`(${isDirect} or ${scope.targetId} in (select ${tunnels.id} from ${tunnels}
+      where exists (select 1 from ${plants} indexed by plants_by_batch
+        where ${isInList(plants.batchId, batchIds)} and ${isNotDeleted(plants)}
+          and ${plants.tunnelId} = ${tunnels.id})))
+    and exists (select 1 from ${batches} where ${isInList(batches.id, batchIds)}
+      and (${isDirect} or ${batches.completedOn} is null
+        or ${batches.completedOn} >= ${toLocalDate(scope.appliedAt)})
+      and ${coversBatch(scope, batches.id)})`;
 }
 
 /** True for the target tunnel, and for each tunnel that has held the target since that day. */

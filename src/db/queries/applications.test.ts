@@ -3,14 +3,20 @@ import { buildActiveBatch, buildTunnel } from '@dev/testing/builders';
 import { buildSpray } from '@dev/testing/inputBuilders';
 import { createTestPhone } from '@dev/testing/testPhone';
 
-import { saveCrop } from '../commands/crops';
-import { changePlants } from '../commands/plants';
 import { findLastIntervals } from './applicationDefaults';
 import { listApplications, listPlantApplications } from './applications';
+import { saveCrop } from '../commands/crops';
+import { changePlants } from '../commands/plants';
 
 let phone, tunnel, tomato;
 
-const sprayTunnel = () => phone.write(buildSpray, { targetType: 'tunnel', targetId: tunnel.tunnelId, reiHours: 12, phiDays: 7 });
+const sprayTunnel = () =>
+  phone.write(buildSpray, {
+    targetType: 'tunnel',
+    targetId: tunnel.tunnelId,
+    reiHours: 12,
+    phiDays: 7,
+  });
 
 async function plantCrop(name, bagId) {
   const cropId = await phone.write(saveCrop, { name, daysToHarvest: 60 });
@@ -37,7 +43,11 @@ test('the tunnel filter keeps what was applied to a batch in that tunnel', async
   const otherTunnel = await phone.write(buildTunnel, { name: 'T2' });
   await phone.write(buildSpray, { targetType: 'tunnel', targetId: otherTunnel.tunnelId });
   await phone.write(buildSpray, { targetType: 'batch', targetId: tomato.batchId });
-  const filter = { range: { startDate: '2027-04-08', endDate: '2027-04-08' }, tunnelId: tunnel.tunnelId, productType: null };
+  const filter = {
+    range: { startDate: '2027-04-08', endDate: '2027-04-08' },
+    tunnelId: tunnel.tunnelId,
+    productType: null,
+  };
   expect(await phone.read(listApplications, filter, 50)).toMatchObject([{ targetName: 'Tomato' }]);
 });
 
@@ -45,7 +55,11 @@ describe('the intervals of a product last used on tomato', () => {
   let productId;
 
   const findIntervals = (targetType, targetId) =>
-    phone.read(findLastIntervals, productId, { targetType, targetId, appliedAt: combineDateAndTime('2027-04-20') });
+    phone.read(findLastIntervals, productId, {
+      targetType,
+      targetId,
+      appliedAt: combineDateAndTime('2027-04-20'),
+    });
 
   beforeEach(async () => {
     ({ productId } = await sprayTunnel());
@@ -53,7 +67,10 @@ describe('the intervals of a product last used on tomato', () => {
   });
 
   test('prefill for another tomato batch', async () => {
-    const { batchId } = await phone.write(buildActiveBatch, { cropId: tomato.cropId, bagIds: [tunnel.bagIds[1]] });
+    const { batchId } = await phone.write(buildActiveBatch, {
+      cropId: tomato.cropId,
+      bagIds: [tunnel.bagIds[1]],
+    });
     expect(await findIntervals('batch', batchId)).toEqual({ reiHours: 12, phiDays: 7 });
   });
 

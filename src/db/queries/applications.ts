@@ -18,7 +18,7 @@ import type { CalendarDate, ProductType, Target } from '@/types/records';
 import { applications, products, type Application, type StockLot } from '../schema';
 import { isNotDeleted } from '../sql';
 import type { Db } from '../types';
-import { coversBatch, coversTunnel, selectTargetName } from './applicationCoverage';
+import { coversAnyBatch, coversTunnel, selectTargetName } from './applicationCoverage';
 import { findRecord } from './records';
 
 /** A joined field is null until its record has synced. */
@@ -48,6 +48,13 @@ function listSummaries(
   condition: SQL | undefined,
   limit = NO_LIMIT,
 ): Promise<ApplicationSummary[]> {
+  // Without a join, SQLite can stop reading each index range at `limit`.
+  const pageIds = db
+    .select({ id: applications.id })
+    .from(applications)
+    .where(condition)
+    .orderBy(desc(applications.appliedAt))
+    .limit(limit);
   return db
     .select({
       ...getTableColumns(applications),
@@ -57,12 +64,14 @@ function listSummaries(
     })
     .from(applications)
     .leftJoin(products, eq(products.id, applications.productId))
-    .where(condition)
-    .orderBy(desc(applications.appliedAt), applications.id)
-    .limit(limit);
+    .where(inArray(applications.id, pageIds))
+    .orderBy(desc(applications.appliedAt), applications.id);
 }
 
-function isAppliedBetween(startDate: CalendarDate, endDate: CalendarDate | null): SQL | undefined {
+export function isAppliedBetween(
+  startDate: CalendarDate,
+  endDate: CalendarDate | null,
+): SQL | undefined {
   return and(
     gte(applications.appliedAt, combineDateAndTime(startDate)),
     endDate ? lt(applications.appliedAt, combineDateAndTime(addDays(endDate, 1))) : undefined,
@@ -78,7 +87,12 @@ export function listApplications(
     isNotDeleted(applications),
     isAppliedBetween(range.startDate, range.endDate),
     tunnelId ? coversTunnel(applications, tunnelId) : undefined,
-    productType ? eq(products.type, productType) : undefined,
+    productType
+      ? inArray(
+          applications.productId,
+          db.select({ id: products.id }).from(products).where(eq(products.type, productType)),
+        )
+      : undefined,
   );
   return listSummaries(db, condition, limit);
 }
@@ -102,17 +116,22 @@ export async function listPlantApplications(
   return listSummaries(db, and(isNotDeleted(applications), reachesPlant), limit);
 }
 
+function coversTarget({ targetType, targetId }: Target): SQL {
+  return targetType === 'batch'
+    ? coversAnyBatch(applications, [targetId])
+    : coversTunnel(applications, targetId);
+}
+
 /** Lists the latest applications on the farm, a tunnel or a batch, without irrigation's own. */
 export function listRecentApplications(
   db: Db,
   limit: number,
   target?: Target,
 ): Promise<ApplicationSummary[]> {
-  const coversTarget = target?.targetType === 'batch' ? coversBatch : coversTunnel;
   const condition = and(
     isNotDeleted(applications),
     isNull(applications.irrigationLogId),
-    target && coversTarget(applications, target.targetId),
+    target && coversTarget(target),
   );
   return listSummaries(db, condition, limit);
 }
@@ -124,12 +143,13 @@ export async function getApplicationDetail(
 ): Promise<ApplicationDetail> {
   const [application] = await listSummaries(db, eq(applications.id, applicationId));
   if (!application) throw new RuleError('common.errors.recordMissing');
+  const tankApplications = await listSummaries(
+    db,
+    and(eq(applications.tankId, application.tankId), isNotDeleted(applications)),
+  );
   return {
     application,
     lot: await findRecord(db, 'stockLot', application.lotId),
-    tankApplications: await listSummaries(
-      db,
-      and(eq(applications.tankId, application.tankId), isNotDeleted(applications)),
-    ),
+    tankApplications,
   };
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, max, sql } from 'drizzle-orm';
+import { and, desc, eq, max, min, sql, type SQL } from 'drizzle-orm';
 
 import { groupBy } from '@/domain/collections';
 import { isHarvestInWindow } from '@/domain/safety';
@@ -8,7 +8,7 @@ import { batches, buyers, harvests, phiOverrides } from '../schema';
 import { isInList, isNotDeleted, sumOrZero } from '../sql';
 import type { Db } from '../types';
 import { toLocalDate } from './applicationCoverage';
-import { queryIntervalSources, selectEndSeconds } from './safetySources';
+import { queryIntervalSources, selectEndSeconds, type IntervalSource } from './safetySources';
 import {
   addWindowEnd,
   COVERED_BATCH_ID,
@@ -36,6 +36,14 @@ export interface PhiViolation extends PickingSummary {
   needsReason: boolean;
 }
 
+/** Narrows the index range to the batch's first and last harvest, with a margin for time zones. */
+function isNearHarvestPeriod(source: IntervalSource): SQL {
+  const selectDate = (aggregate: SQL): SQL =>
+    sql`(select ${aggregate} from ${harvests} where ${harvests.batchId} = ${COVERED_BATCH_ID})`;
+  return sql`${selectEndSeconds(source, 'phi')} >= unixepoch(${selectDate(min(harvests.date))}, '-1 day')
+    and ${source.appliedAt} < date(${selectDate(max(harvests.date))}, '+2 days')`;
+}
+
 async function listPickingWindows(
   db: Db,
   batchIds: readonly string[],
@@ -57,7 +65,9 @@ async function listPickingWindows(
           sql`${harvests.date} between ${toLocalDate(source.appliedAt)}
             and date(${selectEndSeconds(source, 'phi')}, 'unixepoch', 'localtime')`,
           isNotDeleted(harvests),
-          setsPhiOnBatch(source),
+          isNearHarvestPeriod(source),
+          // With the harvest's column, SQLite checks the plants only after a date has matched.
+          setsPhiOnBatch(source, harvests.batchId),
         ),
       ),
   );

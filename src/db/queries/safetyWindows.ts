@@ -1,4 +1,4 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { groupBy } from '@/domain/collections';
 import { combineDateAndTime } from '@/domain/dates';
@@ -12,7 +12,7 @@ import {
 } from '@/domain/safety';
 import type { ApplicationMethod, Instant, Target } from '@/types/records';
 
-import { batches, plants, products, tunnels } from '../schema';
+import { plants, products, tunnels } from '../schema';
 import { isInList, isNotDeleted } from '../sql';
 import type { Db } from '../types';
 import { coversBatch, coversTunnel, selectTargetName } from './applicationCoverage';
@@ -54,7 +54,7 @@ export function selectWindowFields(source: IntervalSource): {
 export function selectBatchTargets(source: IntervalSource, batchIds: readonly string[]): SQL {
   return sql`(
     with recursive batch_tunnels(batch_id, tunnel_id) as (
-      select ${batches.id}, '' from ${batches} where ${isInList(batches.id, batchIds)}
+      select value, '' from json_each(${JSON.stringify(batchIds)})
       union all
       select batch_id, (
         select min(${plants.tunnelId}) from ${plants}
@@ -70,9 +70,9 @@ export function selectBatchTargets(source: IntervalSource, batchIds: readonly st
 }
 
 /** The join condition between `selectBatchTargets` and `source`. */
-export function setsPhiOnBatch(source: IntervalSource): SQL {
+export function setsPhiOnBatch(source: IntervalSource, batchId: SQLWrapper): SQL {
   return sql`${hasInterval(source, 'phi')} and ${source.targetId} = batch_targets.target_id
-    and ${coversBatch(source, COVERED_BATCH_ID)}`;
+    and ${coversBatch(source, batchId)}`;
 }
 
 export function addWindowEnd<Row extends WindowRow>(
@@ -103,7 +103,7 @@ export async function listPhiWindows(
       .where(
         and(
           sql`${selectEndSeconds(source, 'phi')} >= unixepoch(${instant})`,
-          setsPhiOnBatch(source),
+          setsPhiOnBatch(source, COVERED_BATCH_ID),
         ),
       ),
   );

@@ -30,7 +30,10 @@ export interface LedgerScope {
 const LOT_FIELDS = { lotId: stockLots.id, lotNumber: stockLots.lotNumber };
 
 function isLotInScope({ productId, lotId }: LedgerScope): SQL | undefined {
-  return and(isNotDeleted(stockLots), lotId ? eq(stockLots.id, lotId) : eq(stockLots.productId, productId));
+  return and(
+    isNotDeleted(stockLots),
+    lotId ? eq(stockLots.id, lotId) : eq(stockLots.productId, productId),
+  );
 }
 
 async function listReceipts(db: Db, scope: LedgerScope, limit: number): Promise<StockMovement[]> {
@@ -58,13 +61,31 @@ function listAdjustments(db: Db, scope: LedgerScope, limit: number): Promise<Sto
 async function listDeductions(db: Db, scope: LedgerScope, limit: number): Promise<StockMovement[]> {
   const { id, createdAt, appliedAt, actualDoseBaseUnits, lotId, productId } = applications;
   const rows = await db
-    .select({ ...LOT_FIELDS, id, createdAt, appliedAt, actualDoseBaseUnits, description: selectTargetName(applications) })
+    .select({
+      ...LOT_FIELDS,
+      id,
+      createdAt,
+      appliedAt,
+      actualDoseBaseUnits,
+      description: selectTargetName(applications),
+    })
     .from(applications)
     .innerJoin(stockLots, eq(stockLots.id, lotId))
-    .where(and(scope.lotId ? eq(lotId, scope.lotId) : eq(productId, scope.productId), isNotDeleted(applications), isNotDeleted(stockLots)))
+    .where(
+      and(
+        scope.lotId ? eq(lotId, scope.lotId) : eq(productId, scope.productId),
+        isNotDeleted(applications),
+        isNotDeleted(stockLots),
+      ),
+    )
     .orderBy(desc(appliedAt))
     .limit(limit);
-  return rows.map((row) => ({ ...row, type: 'application', date: toCalendarDate(row.appliedAt), deltaBaseUnits: -row.actualDoseBaseUnits }));
+  return rows.map((row) => ({
+    ...row,
+    type: 'application',
+    date: toCalendarDate(row.appliedAt),
+    deltaBaseUnits: -row.actualDoseBaseUnits,
+  }));
 }
 
 function getSortKey({ date, createdAt, id }: StockMovement): string {
@@ -72,7 +93,11 @@ function getSortKey({ date, createdAt, id }: StockMovement): string {
 }
 
 /** Lists the latest `limit` movements, newest first. */
-export async function listStockMovements(db: Db, scope: LedgerScope, limit: number): Promise<StockMovement[]> {
+export async function listStockMovements(
+  db: Db,
+  scope: LedgerScope,
+  limit: number,
+): Promise<StockMovement[]> {
   const movements = [
     ...(await listReceipts(db, scope, limit)),
     ...(await listAdjustments(db, scope, limit)),

@@ -86,6 +86,9 @@ export const applications = sqliteTable(
     index('applications_by_tank').on(table.tankId),
     index('applications_by_irrigation_log').on(table.irrigationLogId, table.appliedAt),
     // Most rows are fertigation without intervals, which these indexes leave out.
+    index('manual_applications_by_product')
+      .on(table.productId, table.appliedAt)
+      .where(sql`irrigation_log_id is null`),
     index('applications_by_rei_end')
       .on(sql`unixepoch(applied_at) + rei_hours * 3600`)
       .where(sql`deleted = 0 and rei_hours > 0`),

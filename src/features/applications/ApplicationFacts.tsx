@@ -19,22 +19,37 @@ export function ApplicationFacts({ application, lot }: ApplicationDetail): React
     reading === null ? t('applications.notRecorded') : formatNumber(reading) + suffix;
   return (
     <>
-      {application.deleted && <Banner icon="trash-can-outline" tone="error" title={t('common.deleted')} message={application.deleteReason ?? undefined} />}
+      {application.deleted && (
+        <Banner
+          icon="trash-can-outline"
+          tone="error"
+          title={t('common.deleted')}
+          message={application.deleteReason ?? undefined}
+        />
+      )}
       <SummaryCard
         label={formatInstant(appliedAt)}
         value={formatQuantity(application.actualDoseBaseUnits, unit)}
         figures={[
-          { label: t('applications.target'), value: application.targetName ?? t('safety.notSynced') },
+          {
+            label: t('applications.target'),
+            value: application.targetName ?? t('safety.notSynced'),
+          },
           { label: t('applications.method'), value: t(`common.methods.${application.method}`) },
           { label: t('inventory.lotNumber'), value: lot?.lotNumber ?? t('common.notSet') },
         ]}
       />
       <DoseBadge doses={application} />
-      {lot && isExpired(lot, toCalendarDate(appliedAt)) && <Badge tone="warning" icon="alert" label={t('applications.expiredLot')} />}
+      {lot && isExpired(lot, toCalendarDate(appliedAt)) && (
+        <Badge tone="warning" icon="alert" label={t('applications.expiredLot')} />
+      )}
       <IntervalRows application={application} />
       <DetailList
         details={[
-          { label: t('applications.plannedDose'), value: plannedDoseBaseUnits !== null && formatQuantity(plannedDoseBaseUnits, unit) },
+          {
+            label: t('applications.plannedDose'),
+            value: plannedDoseBaseUnits !== null && formatQuantity(plannedDoseBaseUnits, unit),
+          },
           { label: t('applications.water'), value: waterMl !== null && formatLitres(waterMl) },
           { label: t('applications.reason'), value: application.reason },
           { label: t('applications.operator'), value: application.operator },

@@ -3,7 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, useSubmission, useValidatedForm } from '@/components/forms';
-import { saveTank, StockShortageError, type StockShortage, type TankInput } from '@/db/commands/applications';
+import {
+  saveTank,
+  StockShortageError,
+  type StockShortage,
+  type TankInput,
+} from '@/db/commands/applications';
 import { listProductStocks } from '@/db/queries/stock';
 import type { Application } from '@/db/schema';
 import { combineDateAndTime } from '@/domain/dates';
@@ -30,23 +35,35 @@ export interface ApplicationFormProps {
 }
 
 /** Each line takes its lot from `previews`, so that the saved lot is the one on the screen. */
-function toTankInput({ target, date, time, lines, ...fields }: TankOutput, previews: LinePreview[]): TankInput {
+function toTankInput(
+  { target, date, time, lines, ...fields }: TankOutput,
+  previews: LinePreview[],
+): TankInput {
   return {
     ...fields,
     ...target,
     appliedAt: combineDateAndTime(date, time),
-    lines: lines.map(({ prefilledIntervals, ...line }, index) => ({ ...line, lotId: previews[index]?.lotId })),
+    lines: lines.map(({ prefilledIntervals, ...line }, index) => ({
+      ...line,
+      lotId: previews[index]?.lotId,
+    })),
   };
 }
 
-export function ApplicationForm({ savedApplications, target, productType }: ApplicationFormProps): ReactNode {
+export function ApplicationForm({
+  savedApplications,
+  target,
+  productType,
+}: ApplicationFormProps): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const database = useDatabase();
   const shortageSheet = useDisclosure();
   const [shortage, setShortage] = useState<StockShortage>();
   const { data: products = [] } = useDatabaseQuery(listProductStocks);
-  const form = useValidatedForm(toTankValues(savedApplications, useNow(), target), (rules) => buildTankRules(t, rules, products));
+  const form = useValidatedForm(toTankValues(savedApplications, useNow(), target), (rules) =>
+    buildTankRules(t, rules, products),
+  );
   const [lines, date, time] = useWatch({ control: form.control, name: ['lines', 'date', 'time'] });
   const previews = lines.map((line) => previewLine(t, line, products, date));
   const appliedAt = combineDateAndTime(date, time);
@@ -54,7 +71,10 @@ export function ApplicationForm({ savedApplications, target, productType }: Appl
   const shortageIndex = lines.findIndex((line) => line.productId === shortage?.product.id);
 
   const submission = useSubmission(form, {
-    save: (output) => database.write((transaction) => saveTank(transaction, { ...toTankInput(output, previews), tankId })),
+    save: (output) =>
+      database.write((transaction) =>
+        saveTank(transaction, { ...toTankInput(output, previews), tankId }),
+      ),
     errorFields: { 'common.errors.futureDate': 'time' },
     onError(error) {
       if (!(error instanceof StockShortageError)) return false;
@@ -69,7 +89,10 @@ export function ApplicationForm({ savedApplications, target, productType }: Appl
       title={t(tankId ? 'applications.edit' : 'applications.log')}
       saveLabel={t('applications.save')}
       submission={submission}
-      summary={joinParts(...describeStockLeft(t, previews, savedApplications), ...describeReopening(t, formatters, previews, appliedAt))}
+      summary={joinParts(
+        ...describeStockLeft(t, previews, savedApplications),
+        ...describeReopening(t, formatters, previews, appliedAt),
+      )}
     >
       <TankLines form={form} previews={previews} preferredType={productType} />
       <TankDetailFields form={form} submission={submission} appliedAt={appliedAt} tankId={tankId} />
@@ -78,7 +101,10 @@ export function ApplicationForm({ savedApplications, target, productType }: Appl
           {...shortageSheet}
           shortage={shortage}
           onReceive={() => form.setValue(`lines.${shortageIndex}.lotId`, null)}
-          alternative={{ label: t('applications.changeDose'), onPress: () => form.setFocus(`lines.${shortageIndex}.actualDoseBaseUnits`) }}
+          alternative={{
+            label: t('applications.changeDose'),
+            onPress: () => form.setFocus(`lines.${shortageIndex}.actualDoseBaseUnits`),
+          }}
         />
       )}
     </FormScreen>

@@ -22,7 +22,11 @@ export function ApplicationRow({ application }: { application: ApplicationSummar
     <ListRow
       {...PRODUCT_APPEARANCE[productType ?? 'other']}
       title={productName ?? t('safety.notSynced')}
-      subtitle={joinParts(t(`common.methods.${method}`), targetName, formatRelativeDate(toCalendarDate(appliedAt)))}
+      subtitle={joinParts(
+        t(`common.methods.${method}`),
+        targetName,
+        formatRelativeDate(toCalendarDate(appliedAt)),
+      )}
       value={formatQuantity(application.actualDoseBaseUnits, application.unit)}
       trailing={
         <>

@@ -23,18 +23,34 @@ function ApplicationView({ detail }: { detail: ApplicationDetail }): ReactNode {
     <Screen
       title={productName ?? t('applications.application')}
       actions={[
-        isEditable && { icon: 'pencil-outline', label: t('common.edit'), onPress: () => navigation.navigate('ApplicationForm', { applicationId: id }) },
-        isEditable && { icon: 'trash-can-outline', label: t('common.delete'), onPress: deleteSheet.onOpen },
+        isEditable && {
+          icon: 'pencil-outline',
+          label: t('common.edit'),
+          onPress: () => navigation.navigate('ApplicationForm', { applicationId: id }),
+        },
+        isEditable && {
+          icon: 'trash-can-outline',
+          label: t('common.delete'),
+          onPress: deleteSheet.onOpen,
+        },
       ]}
     >
       <ScreenContent>
         {!deleted && irrigationLogId !== null && (
-          <Banner icon="water" tone="info" title={t('applications.irrigation.title')} message={t('applications.irrigation.message')} onPress={() => navigation.navigate('IrrigationForm', { irrigationLogId })} />
+          <Banner
+            icon="water"
+            tone="info"
+            title={t('applications.irrigation.title')}
+            message={t('applications.irrigation.message')}
+            onPress={() => navigation.navigate('IrrigationForm', { irrigationLogId })}
+          />
         )}
         <ApplicationFacts {...detail} />
         {otherApplications.length > 0 && (
           <Section title={t('applications.sameTank')}>
-            {otherApplications.map((other) => <ApplicationRow key={other.id} application={other} />)}
+            {otherApplications.map((other) => (
+              <ApplicationRow key={other.id} application={other} />
+            ))}
           </Section>
         )}
         <PhotoGallery ownerType="application" ownerId={tankId} isReadOnly={deleted} />

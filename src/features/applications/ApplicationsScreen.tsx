@@ -2,7 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, ItemList, NoMatchState, QueryView, Screen, type IconButtonProps } from '@/components/common';
+import {
+  EmptyState,
+  ItemList,
+  NoMatchState,
+  QueryView,
+  Screen,
+  type IconButtonProps,
+} from '@/components/common';
 import { DateRangeFilter } from '@/components/forms';
 import { TunnelFilter } from '@/components/records';
 import { listApplications } from '@/db/queries/applications';
@@ -26,9 +33,18 @@ export function ApplicationsScreen({ navigation }: ScreenProps<'Applications'>):
   const [productType, setProductType] = useState<ProductType | null>(null);
   const { limit, loadMore } = usePageLimit();
   const range = chosenRange ?? getPresetRange('allTime', today);
-  const applicationsQuery = useDatabaseQuery(listApplications, { range, tunnelId, productType }, limit);
-  const isFiltered = Boolean(chosenRange ?? tunnelId ?? productType) || applicationsQuery.isPlaceholderData;
-  const logAction: IconButtonProps = { icon: 'plus', label: t('applications.log'), onPress: () => navigation.navigate('ApplicationForm') };
+  const applicationsQuery = useDatabaseQuery(
+    listApplications,
+    { range, tunnelId, productType },
+    limit,
+  );
+  const isFiltered =
+    Boolean(chosenRange ?? tunnelId ?? productType) || applicationsQuery.isPlaceholderData;
+  const logAction: IconButtonProps = {
+    icon: 'plus',
+    label: t('applications.log'),
+    onPress: () => navigation.navigate('ApplicationForm'),
+  };
   const header = (
     <>
       <SafetyBanners />
@@ -39,7 +55,14 @@ export function ApplicationsScreen({ navigation }: ScreenProps<'Applications'>):
       <ProductTypeFilter value={productType} onChange={setProductType} />
     </>
   );
-  const emptyState = <EmptyState scene="spray" title={t('applications.empty.title')} message={t('applications.empty.message')} action={logAction} />;
+  const emptyState = (
+    <EmptyState
+      scene="spray"
+      title={t('applications.empty.title')}
+      message={t('applications.empty.message')}
+      action={logAction}
+    />
+  );
 
   return (
     <Screen title={t('applications.title')} actions={[logAction]}>

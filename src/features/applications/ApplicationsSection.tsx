@@ -16,9 +16,17 @@ function ApplicationsSection({ target }: { target: Target }): ReactNode {
   const navigation = useAppNavigation();
   const { data: applications } = useDatabaseQuery(listRecentApplications, RECENT_COUNT, target);
   return (
-    <Section title={t('applications.title')} action={{ label: t('applications.log'), onPress: () => navigation.navigate('ApplicationForm', { target }) }}>
+    <Section
+      title={t('applications.title')}
+      action={{
+        label: t('applications.log'),
+        onPress: () => navigation.navigate('ApplicationForm', { target }),
+      }}
+    >
       {applications?.length === 0 && <Text color="muted">{t('applications.empty.title')}</Text>}
-      {applications?.map((application) => <ApplicationRow key={application.id} application={application} />)}
+      {applications?.map((application) => (
+        <ApplicationRow key={application.id} application={application} />
+      ))}
     </Section>
   );
 }

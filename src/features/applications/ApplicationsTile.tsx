@@ -14,6 +14,16 @@ export function ApplicationsTile(): ReactNode {
   const navigation = useAppNavigation();
   const { data: applications } = useDatabaseQuery(listRecentApplications, 1);
   const latest = applications?.[0];
-  const figure = latest ? t('applications.latest', { date: formatRelativeDate(toCalendarDate(latest.appliedAt)) }) : t('applications.noneYet');
-  return <Tile icon="spray" iconColor="tileOrange" title={t('applications.title')} figure={applications && figure} onPress={() => navigation.navigate('Applications')} />;
+  const figure = latest
+    ? t('applications.latest', { date: formatRelativeDate(toCalendarDate(latest.appliedAt)) })
+    : t('applications.noneYet');
+  return (
+    <Tile
+      icon="spray"
+      iconColor="tileOrange"
+      title={t('applications.title')}
+      figure={applications && figure}
+      onPress={() => navigation.navigate('Applications')}
+    />
+  );
 }

@@ -11,5 +11,11 @@ export function DoseBadge({ doses }: { doses: Doses }): ReactNode {
   const deviation = getDoseDeviation(doses);
   if (deviation === null) return null;
   const percent = formatPercent(Math.abs(deviation));
-  return <Badge tone="warning" icon="alert" label={t(deviation > 0 ? 'applications.overPlan' : 'applications.underPlan', { percent })} />;
+  return (
+    <Badge
+      tone="warning"
+      icon="alert"
+      label={t(deviation > 0 ? 'applications.overPlan' : 'applications.underPlan', { percent })}
+    />
+  );
 }

@@ -19,27 +19,55 @@ interface DoseCalculatorProps {
   onApply: (dilution: Dilution) => void;
 }
 
-export function DoseCalculator({ unit, initialWaterText, onApply }: DoseCalculatorProps): ReactNode {
+export function DoseCalculator({
+  unit,
+  initialWaterText,
+  onApply,
+}: DoseCalculatorProps): ReactNode {
   const { t } = useTranslation();
   const rateOptions = { scale: BASE_UNITS_PER_UNIT[unit], isPositive: true };
-  const { control, handleSubmit } = useValidatedForm({ rateBaseUnits: '', perWaterMl: '10', waterMl: initialWaterText }, (rules) => ({
-    rateBaseUnits: rules.requiredNumber(rateOptions),
-    perWaterMl: rules.requiredNumber(POSITIVE_WATER_OPTIONS),
-    waterMl: rules.requiredNumber(POSITIVE_WATER_OPTIONS),
-  }));
-  const [rateText, perWaterText, waterText] = useWatch({ control, name: ['rateBaseUnits', 'perWaterMl', 'waterMl'] });
+  const { control, handleSubmit } = useValidatedForm(
+    { rateBaseUnits: '', perWaterMl: '10', waterMl: initialWaterText },
+    (rules) => ({
+      rateBaseUnits: rules.requiredNumber(rateOptions),
+      perWaterMl: rules.requiredNumber(POSITIVE_WATER_OPTIONS),
+      waterMl: rules.requiredNumber(POSITIVE_WATER_OPTIONS),
+    }),
+  );
+  const [rateText, perWaterText, waterText] = useWatch({
+    control,
+    name: ['rateBaseUnits', 'perWaterMl', 'waterMl'],
+  });
   const rateBaseUnits = parseDraftNumber(t, rateText, rateOptions);
   const perWaterMl = parseDraftNumber(t, perWaterText, POSITIVE_WATER_OPTIONS);
   const waterMl = parseDraftNumber(t, waterText, POSITIVE_WATER_OPTIONS);
-  const doseText = rateBaseUnits && perWaterMl && waterMl ? formatQuantity(calculateDose({ rateBaseUnits, perWaterMl, waterMl }), unit) : '–';
+  const doseText =
+    rateBaseUnits && perWaterMl && waterMl
+      ? formatQuantity(calculateDose({ rateBaseUnits, perWaterMl, waterMl }), unit)
+      : '–';
 
   return (
     <>
       <FieldRow>
-        <FormNumberField control={control} name="rateBaseUnits" label={t('applications.calculator.rate')} suffix={unit} />
-        <FormNumberField control={control} name="perWaterMl" label={t('applications.calculator.perWater')} suffix="L" />
+        <FormNumberField
+          control={control}
+          name="rateBaseUnits"
+          label={t('applications.calculator.rate')}
+          suffix={unit}
+        />
+        <FormNumberField
+          control={control}
+          name="perWaterMl"
+          label={t('applications.calculator.perWater')}
+          suffix="L"
+        />
       </FieldRow>
-      <FormNumberField control={control} name="waterMl" label={t('applications.water')} suffix="L" />
+      <FormNumberField
+        control={control}
+        name="waterMl"
+        label={t('applications.water')}
+        suffix="L"
+      />
       <StatRow stats={[{ label: t('applications.calculator.result'), value: doseText }]} />
       <Button label={t('applications.calculator.apply')} onPress={handleSubmit(onApply)} />
     </>

@@ -51,17 +51,35 @@ export function DoseFields(props: LineProps): ReactNode {
   return (
     <View>
       <FieldRow>
-        <FormNumberField control={form.control} name={`lines.${index}.plannedDoseBaseUnits`} label={t('applications.plannedDose')} trailing={unitSwitch} />
-        <FormNumberField control={form.control} name={`lines.${index}.actualDoseBaseUnits`} label={t('applications.actualDose')} trailing={unitSwitch} />
+        <FormNumberField
+          control={form.control}
+          name={`lines.${index}.plannedDoseBaseUnits`}
+          label={t('applications.plannedDose')}
+          trailing={unitSwitch}
+        />
+        <FormNumberField
+          control={form.control}
+          name={`lines.${index}.actualDoseBaseUnits`}
+          label={t('applications.actualDose')}
+          trailing={unitSwitch}
+        />
       </FieldRow>
       {hasProduct && (
         <View className="-mb-2 flex-row flex-wrap items-center justify-between gap-x-2 pl-1">
-          <TextButton icon="calculator" label={t('applications.calculator.title')} onPress={calculator.onOpen} />
+          <TextButton
+            icon="calculator"
+            label={t('applications.calculator.title')}
+            onPress={calculator.onOpen}
+          />
           <DoseBadge doses={preview} />
         </View>
       )}
       <Sheet {...calculator} title={t('applications.calculator.title')}>
-        <DoseCalculator unit={rateUnit} initialWaterText={form.getValues('waterMl')} onApply={applyDilution} />
+        <DoseCalculator
+          unit={rateUnit}
+          initialWaterText={form.getValues('waterMl')}
+          onApply={applyDilution}
+        />
       </Sheet>
     </View>
   );

@@ -12,10 +12,26 @@ export function IntervalFields({ form: { control }, index, preview }: LineProps)
   return (
     <View className="gap-1.5">
       <FieldRow>
-        <FormNumberField control={control} name={`lines.${index}.reiHours`} inputMode="numeric" label={t('applications.rei')} suffix={t('applications.hours')} />
-        <FormNumberField control={control} name={`lines.${index}.phiDays`} inputMode="numeric" label={t('applications.phi')} suffix={t('applications.days')} />
+        <FormNumberField
+          control={control}
+          name={`lines.${index}.reiHours`}
+          inputMode="numeric"
+          label={t('applications.rei')}
+          suffix={t('applications.hours')}
+        />
+        <FormNumberField
+          control={control}
+          name={`lines.${index}.phiDays`}
+          inputMode="numeric"
+          label={t('applications.phi')}
+          suffix={t('applications.days')}
+        />
       </FieldRow>
-      {preview.hasPrefilledIntervals && <Text variant="caption" color="muted" className="px-1">{t('applications.prefilledHint')}</Text>}
+      {preview.hasPrefilledIntervals && (
+        <Text variant="caption" color="muted" className="px-1">
+          {t('applications.prefilledHint')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -10,7 +10,13 @@ import { useNow } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useFormatters';
 
-function IntervalRow({ type, application }: { type: IntervalType; application: Application }): ReactNode {
+function IntervalRow({
+  type,
+  application,
+}: {
+  type: IntervalType;
+  application: Application;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
   const now = useNow();
@@ -22,8 +28,13 @@ function IntervalRow({ type, application }: { type: IntervalType; application: A
     <ListRow
       icon={icon}
       tone={isRunning ? tone : 'neutral'}
-      title={t(`applications.intervals.${type}`, { count: type === 'rei' ? application.reiHours : application.phiDays })}
-      subtitle={hasWindow && t(isRunning ? 'safety.until' : 'applications.ended', { time: formatInstant(endsAt) })}
+      title={t(`applications.intervals.${type}`, {
+        count: type === 'rei' ? application.reiHours : application.phiDays,
+      })}
+      subtitle={
+        hasWindow &&
+        t(isRunning ? 'safety.until' : 'applications.ended', { time: formatInstant(endsAt) })
+      }
     />
   );
 }
@@ -33,8 +44,17 @@ export function IntervalRows({ application }: { application: Application }): Rea
   const { data: syncState } = useDatabaseQuery(getRecordSyncState, application.id);
   return (
     <>
-      {syncState === 'conflict' && <Banner icon="call-split" tone="warning" title={t('common.syncMarks.conflict')} message={t('applications.conflictMessage')} />}
-      {INTERVAL_TYPES.map((type) => <IntervalRow key={type} type={type} application={application} />)}
+      {syncState === 'conflict' && (
+        <Banner
+          icon="call-split"
+          tone="warning"
+          title={t('common.syncMarks.conflict')}
+          message={t('applications.conflictMessage')}
+        />
+      )}
+      {INTERVAL_TYPES.map((type) => (
+        <IntervalRow key={type} type={type} application={application} />
+      ))}
     </>
   );
 }

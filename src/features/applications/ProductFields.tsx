@@ -16,7 +16,12 @@ import type { ProductType } from '@/types/records';
 
 import type { LineProps } from './tankPreview';
 
-function LotChoice({ form, index, preview, product }: LineProps & { product: ProductStock }): ReactNode {
+function LotChoice({
+  form,
+  index,
+  preview,
+  product,
+}: LineProps & { product: ProductStock }): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const sheet = useDisclosure();
@@ -28,12 +33,21 @@ function LotChoice({ form, index, preview, product }: LineProps & { product: Pro
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1">
         <Text variant="caption" color="muted" className="shrink py-1.5">
-          {joinParts(selectedLot && formatLotName(t, selectedLot), t('applications.inStock', { quantity }))}
+          {joinParts(
+            selectedLot && formatLotName(t, selectedLot),
+            t('applications.inStock', { quantity }),
+          )}
         </Text>
-        {product.lots.some((lot) => lot.id !== preview.lotId) && <TextButton label={t('applications.changeLot')} onPress={sheet.onOpen} />}
+        {product.lots.some((lot) => lot.id !== preview.lotId) && (
+          <TextButton label={t('applications.changeLot')} onPress={sheet.onOpen} />
+        )}
       </View>
       {selectedLot && isExpired(selectedLot, date) && (
-        <Badge tone="warning" icon="alert" label={joinParts(t('applications.expiredLot'), formatLotDate(t, formatters, selectedLot))} />
+        <Badge
+          tone="warning"
+          icon="alert"
+          label={joinParts(t('applications.expiredLot'), formatLotDate(t, formatters, selectedLot))}
+        />
       )}
       <PickerSheet
         {...sheet}
@@ -59,7 +73,11 @@ export interface ProductFieldsProps extends LineProps {
   onProductChanged: (index: number) => void;
 }
 
-export function ProductFields({ preferredType, onProductChanged, ...line }: ProductFieldsProps): ReactNode {
+export function ProductFields({
+  preferredType,
+  onProductChanged,
+  ...line
+}: ProductFieldsProps): ReactNode {
   const { form, index, preview } = line;
   return (
     <View>

@@ -31,9 +31,23 @@ export function TankLines({ form, previews, preferredType }: TankLinesProps): Re
   const renderFirstLine = (line: LineProps): ReactNode => (
     <>
       <ProductFields {...line} preferredType={preferredType} onProductChanged={onProductChanged} />
-      <FormTargetPicker control={control} name="target" label={t('applications.target')} batchStatuses={['active', 'planning', 'completed']} onPicked={onTargetChanged} />
+      <FormTargetPicker
+        control={control}
+        name="target"
+        label={t('applications.target')}
+        batchStatuses={['active', 'planning', 'completed']}
+        onPicked={onTargetChanged}
+      />
       <DoseFields {...line} />
-      <FormChoiceField control={control} name="method" label={t('applications.method')} options={APPLICATION_METHODS.map((value) => ({ value, label: t(`common.methods.${value}`) }))} />
+      <FormChoiceField
+        control={control}
+        name="method"
+        label={t('applications.method')}
+        options={APPLICATION_METHODS.map((value) => ({
+          value,
+          label: t(`common.methods.${value}`),
+        }))}
+      />
       <IntervalFields {...line} />
     </>
   );
@@ -42,7 +56,9 @@ export function TankLines({ form, previews, preferredType }: TankLinesProps): Re
   const renderOtherLine = (line: LineProps, isSaved: boolean): ReactNode => (
     <Section
       title={t('applications.lineTitle', { number: line.index + 1 })}
-      action={!isSaved && { label: t('applications.removeLine'), onPress: () => remove(line.index) }}
+      action={
+        !isSaved && { label: t('applications.removeLine'), onPress: () => remove(line.index) }
+      }
     >
       <ProductFields {...line} onProductChanged={onProductChanged} />
       <DoseFields {...line} />
@@ -56,9 +72,18 @@ export function TankLines({ form, previews, preferredType }: TankLinesProps): Re
         const preview = previews[index];
         if (!preview) return null;
         const line = { form, index, preview };
-        return <Fragment key={id}>{index === 0 ? renderFirstLine(line) : renderOtherLine(line, applicationId !== null)}</Fragment>;
+        return (
+          <Fragment key={id}>
+            {index === 0 ? renderFirstLine(line) : renderOtherLine(line, applicationId !== null)}
+          </Fragment>
+        );
       })}
-      <TextButton icon="plus" label={t('applications.addLine')} className="-my-2 px-1" onPress={() => append(EMPTY_LINE, { shouldFocus: false })} />
+      <TextButton
+        icon="plus"
+        label={t('applications.addLine')}
+        className="-my-2 px-1"
+        onPress={() => append(EMPTY_LINE, { shouldFocus: false })}
+      />
     </>
   );
 }

@@ -42,14 +42,20 @@ describe('the first use of a pesticide', () => {
   test('shows the stock left and the reopening times before saving', async () => {
     await openForm();
     await fillSpray('0.24');
-    expect(screen.getByText('Leaves 1.76 L · No entry until Tomorrow, 7:20 AM · No harvest until 16 Jan, 7:20 AM')).toBeOnTheScreen();
+    expect(
+      screen.getByText(
+        'Leaves 1.76 L · No entry until Tomorrow, 7:20 AM · No harvest until 16 Jan, 7:20 AM',
+      ),
+    ).toBeOnTheScreen();
   });
 
   test('saves a dose in the other unit', async () => {
     await openForm();
     await pressButton('L. Change to mL');
     await fillSpray('250');
-    expect(await saveForm()).toMatchObject([{ actualDoseBaseUnits: 250_000, unit: 'mL', reiHours: 24, phiDays: 7 }]);
+    expect(await saveForm()).toMatchObject([
+      { actualDoseBaseUnits: 250_000, unit: 'mL', reiHours: 24, phiDays: 7 },
+    ]);
   });
 
   test('asks for both intervals', async () => {
@@ -93,7 +99,12 @@ describe('the first use of a pesticide', () => {
   });
 
   test('takes the dose from the chosen lot', async () => {
-    const lotId = await phone.write(saveLot, { productId: stock.productId, lotNumber: 'CF-3000', receivedBaseUnits: 1_000_000, receivedOn: '2027-01-09' });
+    const lotId = await phone.write(saveLot, {
+      productId: stock.productId,
+      lotNumber: 'CF-3000',
+      receivedBaseUnits: 1_000_000,
+      receivedOn: '2027-01-09',
+    });
     await openForm();
     await pressButton('Change lot');
     await pressButton('Lot CF-3000');
@@ -110,7 +121,11 @@ describe('the first use of a pesticide', () => {
     await pickOption('Product', 'Wetting agent');
     fireEvent.changeText(screen.getAllByLabelText('Actual dose')[1], '0.05');
     const [first, second] = await saveForm();
-    expect(second).toMatchObject({ productName: 'Wetting agent', actualDoseBaseUnits: 50_000, tankId: first.tankId });
+    expect(second).toMatchObject({
+      productName: 'Wetting agent',
+      actualDoseBaseUnits: 50_000,
+      tankId: first.tankId,
+    });
   });
 
   test.each([

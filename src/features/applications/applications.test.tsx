@@ -13,10 +13,21 @@ async function applyFertilizers(...names) {
   const { tunnelId } = await phone.write(buildPlantedTunnel);
   const lines = [];
   for (const name of names) {
-    const stock = await phone.write(buildStock, { name, type: 'fertilizer', unit: 'kg', receivedBaseUnits: 125_000 });
+    const stock = await phone.write(buildStock, {
+      name,
+      type: 'fertilizer',
+      unit: 'kg',
+      receivedBaseUnits: 125_000,
+    });
     lines.push({ ...stock, actualDoseBaseUnits: 125_000 });
   }
-  const [applicationId] = await phone.write(saveTank, { targetType: 'tunnel', targetId: tunnelId, method: 'drench', tempC: 24.5, lines });
+  const [applicationId] = await phone.write(saveTank, {
+    targetType: 'tunnel',
+    targetId: tunnelId,
+    method: 'drench',
+    tempC: 24.5,
+    lines,
+  });
   return { applicationId };
 }
 
@@ -35,7 +46,10 @@ test('an application that is reopened and saved keeps its values', async () => {
 });
 
 test('blank conditions show as not recorded', async () => {
-  await renderApp(phone, { route: 'Application', params: await applyFertilizers('Calcium nitrate') });
+  await renderApp(phone, {
+    route: 'Application',
+    params: await applyFertilizers('Calcium nitrate'),
+  });
   expect(await screen.findAllByText('Not recorded')).toHaveLength(2);
 });
 
@@ -47,7 +61,10 @@ test('a filter that matches nothing says so', async () => {
 });
 
 test('deleting without a reason is refused', async () => {
-  await renderApp(phone, { route: 'Application', params: await applyFertilizers('Calcium nitrate') });
+  await renderApp(phone, {
+    route: 'Application',
+    params: await applyFertilizers('Calcium nitrate'),
+  });
   await pressButton('Delete');
   await screen.findByText('Delete this application?');
   await pressButton('Delete');
@@ -55,7 +72,10 @@ test('deleting without a reason is refused', async () => {
 });
 
 test('a whole tank is deleted with one reason', async () => {
-  await renderApp(phone, { route: 'Application', params: await applyFertilizers('Calcium nitrate', 'Iron chelate') });
+  await renderApp(phone, {
+    route: 'Application',
+    params: await applyFertilizers('Calcium nitrate', 'Iron chelate'),
+  });
   await pressButton('Delete');
   await fillField('Reason for deleting', 'Entered twice');
   await pressButton('Also delete the other products in this tank', 'checkbox');

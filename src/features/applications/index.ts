@@ -10,7 +10,13 @@ export const applicationsFeature: Feature = {
   ownerScreens: { Applications: ApplicationsScreen, Application: ApplicationScreen },
   sharedScreens: { ApplicationForm: ApplicationFormScreen },
   quickLogs: [
-    { order: 20, labelKey: 'applications.application', icon: 'spray', tone: 'error', open: (navigation) => navigation.navigate('ApplicationForm') },
+    {
+      order: 20,
+      labelKey: 'applications.application',
+      icon: 'spray',
+      tone: 'error',
+      open: (navigation) => navigation.navigate('ApplicationForm'),
+    },
   ],
   slots: {
     growTiles: [{ order: 50, Component: ApplicationsTile }],

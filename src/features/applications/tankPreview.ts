@@ -2,7 +2,14 @@ import type { LotStock, ProductStock } from '@/db/queries/stock';
 import type { Application } from '@/db/schema';
 import { groupBy, sumBy } from '@/domain/collections';
 import type { Doses } from '@/domain/doses';
-import { getIntervalEnd, getLongestIntervals, INTERVAL_TYPES, MAX_PHI_DAYS, MAX_REI_HOURS, type Intervals } from '@/domain/safety';
+import {
+  getIntervalEnd,
+  getLongestIntervals,
+  INTERVAL_TYPES,
+  MAX_PHI_DAYS,
+  MAX_REI_HOURS,
+  type Intervals,
+} from '@/domain/safety';
 import { BASE_UNITS_PER_UNIT, suggestLot } from '@/domain/stock';
 import type { Translate } from '@/i18n';
 import type { Formatters } from '@/i18n/formatters';
@@ -30,7 +37,12 @@ export interface LineProps {
   preview: LinePreview;
 }
 
-export function previewLine(t: Translate, line: LineValues, products: ProductStock[], date: CalendarDate): LinePreview {
+export function previewLine(
+  t: Translate,
+  line: LineValues,
+  products: ProductStock[],
+  date: CalendarDate,
+): LinePreview {
   const product = products.find(({ id }) => id === line.productId);
   const lots = product?.lots ?? [];
   const doseOptions = { scale: BASE_UNITS_PER_UNIT[line.unit] };
@@ -47,7 +59,8 @@ export function previewLine(t: Translate, line: LineValues, products: ProductSto
     actualDoseBaseUnits,
     reiHours,
     phiDays,
-    hasPrefilledIntervals: line.prefilledIntervals?.reiHours === reiHours && line.prefilledIntervals.phiDays === phiDays,
+    hasPrefilledIntervals:
+      line.prefilledIntervals?.reiHours === reiHours && line.prefilledIntervals.phiDays === phiDays,
   };
 }
 
@@ -56,22 +69,35 @@ function sumDoses(lines: readonly Doses[]): number {
 }
 
 /** Describes each product's stock after saving. The doses of `savedApplications` return first. */
-export function describeStockLeft(t: Translate, previews: LinePreview[], savedApplications: Application[]): string[] {
+export function describeStockLeft(
+  t: Translate,
+  previews: LinePreview[],
+  savedApplications: Application[],
+): string[] {
   const dosedLines = previews.filter((preview) => preview.actualDoseBaseUnits !== null);
   return [...groupBy(dosedLines, (line) => line.product)].flatMap(([product, lines]) => {
     if (!product) return [];
     const savedLines = savedApplications.filter(({ productId }) => productId === product.id);
     const remainder = product.balanceBaseUnits + sumDoses(savedLines) - sumDoses(lines);
     const quantity = formatQuantity(Math.abs(remainder), product.unit);
-    const text = t(remainder < 0 ? 'applications.summary.short' : 'applications.summary.leaves', { quantity });
+    const text = t(remainder < 0 ? 'applications.summary.short' : 'applications.summary.leaves', {
+      quantity,
+    });
     return previews.length > 1 ? `${text} (${product.name})` : text;
   });
 }
 
 /** Describes when entry and harvest reopen after the tank's longest intervals. */
-export function describeReopening(t: Translate, { formatInstant }: Formatters, previews: LinePreview[], appliedAt: Instant): string[] {
+export function describeReopening(
+  t: Translate,
+  { formatInstant }: Formatters,
+  previews: LinePreview[],
+  appliedAt: Instant,
+): string[] {
   return INTERVAL_TYPES.flatMap((type) => {
     const endsAt = getIntervalEnd(type, { ...getLongestIntervals(previews), appliedAt });
-    return endsAt > appliedAt ? t(`applications.summary.${type}`, { time: formatInstant(endsAt) }) : [];
+    return endsAt > appliedAt
+      ? t(`applications.summary.${type}`, { time: formatInstant(endsAt) })
+      : [];
   });
 }

@@ -1,4 +1,12 @@
-import { createFieldRule, FieldError, parseNumberField, type FieldRule, type FieldRuleMap, type FieldRules, type NumberOptions } from '@/components/forms';
+import {
+  createFieldRule,
+  FieldError,
+  parseNumberField,
+  type FieldRule,
+  type FieldRuleMap,
+  type FieldRules,
+  type NumberOptions,
+} from '@/components/forms';
 import type { Product } from '@/db/schema';
 import { MAX_PHI_DAYS, MAX_REI_HOURS, requiresIntervals } from '@/domain/safety';
 import { BASE_UNITS_PER_UNIT } from '@/domain/stock';
@@ -14,7 +22,11 @@ const MAX_WIND_MS = 100;
 export const WATER_OPTIONS: NumberOptions = { scale: ML_PER_LITRE, max: 1_000_000 };
 
 /** Like `parseNumberField`, but returns null for input that is not valid yet. */
-export function parseDraftNumber(t: Translate, input: string, options: NumberOptions): number | null {
+export function parseDraftNumber(
+  t: Translate,
+  input: string,
+  options: NumberOptions,
+): number | null {
   try {
     return parseNumberField(t, input, options);
   } catch (error) {
@@ -23,8 +35,13 @@ export function parseDraftNumber(t: Translate, input: string, options: NumberOpt
   }
 }
 
-function buildLineRules(t: Translate, rules: FieldRules, products: Product[]): FieldRuleMap<LineOutput> {
-  const parseDose = (input: string, { unit }: LineValues): number | null => parseNumberField(t, input, { scale: BASE_UNITS_PER_UNIT[unit] });
+function buildLineRules(
+  t: Translate,
+  rules: FieldRules,
+  products: Product[],
+): FieldRuleMap<LineOutput> {
+  const parseDose = (input: string, { unit }: LineValues): number | null =>
+    parseNumberField(t, input, { scale: BASE_UNITS_PER_UNIT[unit] });
 
   function parseActualDose(input: string, line: LineValues): number {
     const dose = parseDose(input, line);
@@ -57,7 +74,11 @@ function buildLineRules(t: Translate, rules: FieldRules, products: Product[]): F
   };
 }
 
-export function buildTankRules(t: Translate, rules: FieldRules, products: Product[]): FieldRuleMap<TankOutput> {
+export function buildTankRules(
+  t: Translate,
+  rules: FieldRules,
+  products: Product[],
+): FieldRuleMap<TankOutput> {
   return {
     target: rules.requiredChoice(),
     method: rules.anyValue(),

@@ -6,7 +6,13 @@ import { NO_PHOTO_CHANGES, type PhotoChanges } from '@/domain/photos';
 import type { Intervals } from '@/domain/safety';
 import { BASE_UNITS_PER_UNIT } from '@/domain/stock';
 import { ML_PER_LITRE } from '@/domain/units';
-import type { ApplicationMethod, CalendarDate, Instant, ProductUnit, Target } from '@/types/records';
+import type {
+  ApplicationMethod,
+  CalendarDate,
+  Instant,
+  ProductUnit,
+  Target,
+} from '@/types/records';
 
 type TypedLineField = 'plannedDoseBaseUnits' | 'actualDoseBaseUnits' | keyof Intervals;
 type TypedTankField = 'operator' | 'reason' | 'waterMl' | 'tempC' | 'humidityPct' | 'windMs';
@@ -30,9 +36,11 @@ export interface TankValues extends Record<TypedTankField, string> {
   photos: PhotoChanges;
 }
 
-export type LineOutput = Omit<LineValues, TypedLineField> & Pick<Application, TypedLineField | 'productId'>;
+export type LineOutput = Omit<LineValues, TypedLineField> &
+  Pick<Application, TypedLineField | 'productId'>;
 
-export type TankOutput = Omit<TankValues, TypedTankField | 'lines'> & Pick<Application, TypedTankField> & { target: Target; lines: LineOutput[] };
+export type TankOutput = Omit<TankValues, TypedTankField | 'lines'> &
+  Pick<Application, TypedTankField> & { target: Target; lines: LineOutput[] };
 
 export type TankForm = ValidatedForm<TankValues, TankOutput>;
 
@@ -64,7 +72,11 @@ function toLineValues(application: Application): LineValues {
 }
 
 /** `savedApplications` is empty for a new tank. Its first item supplies the shared fields. */
-export function toTankValues(savedApplications: Application[], now: Instant, target: Target | null = null): TankValues {
+export function toTankValues(
+  savedApplications: Application[],
+  now: Instant,
+  target: Target | null = null,
+): TankValues {
   const [saved] = savedApplications;
   const appliedAt = saved?.appliedAt ?? now;
   return {

@@ -27,7 +27,8 @@ export function useTankPrefill(form: TankForm): TankPrefill {
   function setIntervals(index: number, intervals: Intervals | null): void {
     const line = form.getValues(`lines.${index}`);
     for (const name of INTERVAL_FIELDS) {
-      const isTyped = line[name] !== '' && line[name] !== toInputText(line.prefilledIntervals?.[name]);
+      const isTyped =
+        line[name] !== '' && line[name] !== toInputText(line.prefilledIntervals?.[name]);
       if (isTyped) continue;
       form.setValue(`lines.${index}.${name}`, toInputText(intervals?.[name]));
       form.clearErrors(`lines.${index}.${name}`);
@@ -53,13 +54,17 @@ export function useTankPrefill(form: TankForm): TankPrefill {
     if (!product) return;
     const lastUse = await database.read((db) => findLastUse(db, product.id));
     form.setValue(`lines.${index}.unit`, lastUse?.unit ?? product.unit);
-    const canPrefillMethod = index === 0 && applicationId === null && !form.getFieldState('method').isDirty;
+    const canPrefillMethod =
+      index === 0 && applicationId === null && !form.getFieldState('method').isDirty;
     if (lastUse && canPrefillMethod) form.resetField('method', { defaultValue: lastUse.method });
     await prefillIntervals(productId);
   }
 
   return {
     onProductChanged: (index) => void prefillLine(index).catch(showError),
-    onTargetChanged: () => form.getValues('lines').forEach((line) => void prefillIntervals(line.productId).catch(showError)),
+    onTargetChanged: () =>
+      form
+        .getValues('lines')
+        .forEach((line) => void prefillIntervals(line.productId).catch(showError)),
   };
 }

@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormChoiceField, FormDateField, FormNumberField, FormScreen, FormTextField, useSubmission, useValidatedForm } from '@/components/forms';
+import {
+  FormChoiceField,
+  FormDateField,
+  FormNumberField,
+  FormScreen,
+  FormTextField,
+  useSubmission,
+  useValidatedForm,
+} from '@/components/forms';
 import { deleteAdjustment, saveAdjustment } from '@/db/commands/stock';
 import type { LotDetail } from '@/db/queries/stock';
 import type { StockAdjustment } from '@/db/schema';
@@ -65,9 +73,22 @@ export function AdjustmentForm({ detail, adjustment }: AdjustmentFormProps): Rea
     >
       <LotHeader {...detail} />
       {type === 'recount' && (
-        <FormChoiceField control={control} name="direction" label={t('inventory.difference')} options={DIRECTIONS.map((value) => ({ value, label: t(`inventory.directions.${value}`) }))} />
+        <FormChoiceField
+          control={control}
+          name="direction"
+          label={t('inventory.difference')}
+          options={DIRECTIONS.map((value) => ({
+            value,
+            label: t(`inventory.directions.${value}`),
+          }))}
+        />
       )}
-      <FormNumberField control={control} name="quantity" label={t('inventory.quantity')} suffix={product.unit} />
+      <FormNumberField
+        control={control}
+        name="quantity"
+        label={t('inventory.quantity')}
+        suffix={product.unit}
+      />
       <FormDateField control={control} name="date" label={t('common.date')} />
       <FormTextField control={control} name="note" label={t('common.note')} multiline />
     </FormScreen>

@@ -1,7 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, ItemList, NoMatchState, QueryView, Screen, ScreenContent, ScreenFooter, SearchField, StatRow, type IconButtonProps } from '@/components/common';
+import {
+  Button,
+  EmptyState,
+  ItemList,
+  NoMatchState,
+  QueryView,
+  Screen,
+  ScreenContent,
+  ScreenFooter,
+  SearchField,
+  StatRow,
+  type IconButtonProps,
+} from '@/components/common';
 import { listProductStocks, type ProductStock } from '@/db/queries/stock';
 import { matchesSearch } from '@/domain/search';
 import { getLotAlert, listStockAlerts, needsReorder } from '@/domain/stock';
@@ -18,13 +30,23 @@ function InventoryStats({ products }: { products: ProductStock[] }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const reorderCount = products.filter(needsReorder).length;
-  const lotAlertCount = products.flatMap((product) => product.lots).filter((lot) => getLotAlert(lot, today)).length;
+  const lotAlertCount = products
+    .flatMap((product) => product.lots)
+    .filter((lot) => getLotAlert(lot, today)).length;
   return (
     <StatRow
       stats={[
         { label: t('inventory.products'), value: String(products.length) },
-        { label: t('inventory.toReorder'), value: String(reorderCount), color: reorderCount > 0 ? 'warning' : 'text' },
-        { label: t('inventory.lotsToCheck'), value: String(lotAlertCount), color: lotAlertCount > 0 ? 'warning' : 'text' },
+        {
+          label: t('inventory.toReorder'),
+          value: String(reorderCount),
+          color: reorderCount > 0 ? 'warning' : 'text',
+        },
+        {
+          label: t('inventory.lotsToCheck'),
+          value: String(lotAlertCount),
+          color: lotAlertCount > 0 ? 'warning' : 'text',
+        },
       ]}
     />
   );
@@ -38,7 +60,9 @@ function ProductList({ products }: { products: ProductStock[] }): ReactNode {
   const [productType, setProductType] = useState<ProductType | null>(null);
   const matches = products
     .filter(({ type }) => productType === null || type === productType)
-    .filter(({ name, activeIngredient, supplier }) => matchesSearch(joinParts(name, activeIngredient, supplier), searchText))
+    .filter(({ name, activeIngredient, supplier }) =>
+      matchesSearch(joinParts(name, activeIngredient, supplier), searchText),
+    )
     .sort((a, b) => listStockAlerts(b, today).length - listStockAlerts(a, today).length);
   return (
     <>
@@ -56,7 +80,11 @@ function ProductList({ products }: { products: ProductStock[] }): ReactNode {
         }
       />
       <ScreenFooter>
-        <Button icon="tray-arrow-down" label={t('inventory.receive')} onPress={() => navigation.navigate('ReceiveStock')} />
+        <Button
+          icon="tray-arrow-down"
+          label={t('inventory.receive')}
+          onPress={() => navigation.navigate('ReceiveStock')}
+        />
       </ScreenFooter>
     </>
   );
@@ -65,7 +93,11 @@ function ProductList({ products }: { products: ProductStock[] }): ReactNode {
 export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>): ReactNode {
   const { t } = useTranslation();
   const productsQuery = useDatabaseQuery(listProductStocks);
-  const addAction: IconButtonProps = { icon: 'plus', label: t('inventory.addProduct'), onPress: () => navigation.navigate('ProductForm') };
+  const addAction: IconButtonProps = {
+    icon: 'plus',
+    label: t('inventory.addProduct'),
+    onPress: () => navigation.navigate('ProductForm'),
+  };
   return (
     <Screen title={t('inventory.title')} actions={[addAction]}>
       <QueryView query={productsQuery}>
@@ -74,7 +106,12 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>): React
             <ProductList products={products} />
           ) : (
             <ScreenContent>
-              <EmptyState scene="stock" title={t('inventory.empty.title')} message={t('inventory.empty.message')} action={addAction} />
+              <EmptyState
+                scene="stock"
+                title={t('inventory.empty.title')}
+                message={t('inventory.empty.message')}
+                action={addAction}
+              />
             </ScreenContent>
           )
         }

@@ -10,7 +10,9 @@ import type { Translate } from '@/i18n';
 
 function describeStock(t: Translate, products: ProductStock[]): string {
   const reorderCount = products.filter(needsReorder).length;
-  return reorderCount > 0 ? t('inventory.reorderCount', { reorderCount }) : t('inventory.productCount', { count: products.length });
+  return reorderCount > 0
+    ? t('inventory.reorderCount', { reorderCount })
+    : t('inventory.productCount', { count: products.length });
 }
 
 export function InventoryTile(): ReactNode {
@@ -18,6 +20,12 @@ export function InventoryTile(): ReactNode {
   const navigation = useAppNavigation();
   const { data: products } = useDatabaseQuery(listProductStocks);
   return (
-    <Tile icon="sack" iconColor="tileYellow" title={t('inventory.title')} figure={products && describeStock(t, products)} onPress={() => navigation.navigate('Inventory')} />
+    <Tile
+      icon="sack"
+      iconColor="tileYellow"
+      title={t('inventory.title')}
+      figure={products && describeStock(t, products)}
+      onPress={() => navigation.navigate('Inventory')}
+    />
   );
 }

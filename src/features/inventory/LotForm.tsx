@@ -3,7 +3,15 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '@/components/common';
-import { FormDateField, FormMoneyField, FormNumberField, FormScreen, FormTextField, useSubmission, useValidatedForm } from '@/components/forms';
+import {
+  FormDateField,
+  FormMoneyField,
+  FormNumberField,
+  FormScreen,
+  FormTextField,
+  useSubmission,
+  useValidatedForm,
+} from '@/components/forms';
 import { deleteLot, saveLot } from '@/db/commands/stock';
 import type { LotDetail } from '@/db/queries/stock';
 import type { Product } from '@/db/schema';
@@ -34,8 +42,10 @@ export function LotForm({ products, initialProductId, detail }: LotFormProps): R
   const isWorkerMode = useIsWorkerMode();
   const today = useToday();
   const lot = detail?.lot;
-  const findUnit = (productId?: string | null): ProductUnit | undefined => products.find(({ id }) => id === productId)?.unit;
-  const getScale = (productId?: string | null): number => BASE_UNITS_PER_UNIT[findUnit(productId) ?? 'kg'];
+  const findUnit = (productId?: string | null): ProductUnit | undefined =>
+    products.find(({ id }) => id === productId)?.unit;
+  const getScale = (productId?: string | null): number =>
+    BASE_UNITS_PER_UNIT[findUnit(productId) ?? 'kg'];
   const form = useValidatedForm(
     {
       productId: initialProductId ?? null,
@@ -47,7 +57,10 @@ export function LotForm({ products, initialProductId, detail }: LotFormProps): R
     },
     (rules, values) => ({
       productId: rules.requiredChoice(),
-      receivedBaseUnits: rules.requiredNumber({ scale: getScale(values.productId), isPositive: true }),
+      receivedBaseUnits: rules.requiredNumber({
+        scale: getScale(values.productId),
+        isPositive: true,
+      }),
       lotNumber: rules.optionalText(),
       receivedOn: rules.logDate(),
       expiry: rules.anyValue<CalendarDate | null>(),
@@ -75,15 +88,43 @@ export function LotForm({ products, initialProductId, detail }: LotFormProps): R
         }
       }
     >
-      {detail ? <LotHeader {...detail} /> : <FormProductPicker control={control} name="productId" />}
-      <FormNumberField control={control} name="receivedBaseUnits" label={t('inventory.quantityReceived')} suffix={unit} />
-      <FormTextField control={control} name="lotNumber" autoCapitalize="characters" autoCorrect={false} label={t('inventory.lotNumber')} hint={t('inventory.lotNumberHint')} />
+      {detail ? (
+        <LotHeader {...detail} />
+      ) : (
+        <FormProductPicker control={control} name="productId" />
+      )}
+      <FormNumberField
+        control={control}
+        name="receivedBaseUnits"
+        label={t('inventory.quantityReceived')}
+        suffix={unit}
+      />
+      <FormTextField
+        control={control}
+        name="lotNumber"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        label={t('inventory.lotNumber')}
+        hint={t('inventory.lotNumberHint')}
+      />
       <FieldRow>
         <FormDateField control={control} name="receivedOn" label={t('inventory.receivedOn')} />
-        <FormDateField control={control} name="expiry" label={t('inventory.expiry')} allowsFuture isOptional />
+        <FormDateField
+          control={control}
+          name="expiry"
+          label={t('inventory.expiry')}
+          allowsFuture
+          isOptional
+        />
       </FieldRow>
-      {!isWorkerMode && <FormMoneyField control={control} name="costCents" label={t('inventory.cost')} hint={t('inventory.costHint')} />}
+      {!isWorkerMode && (
+        <FormMoneyField
+          control={control}
+          name="costCents"
+          label={t('inventory.cost')}
+          hint={t('inventory.costHint')}
+        />
+      )}
     </FormScreen>
   );
 }
-

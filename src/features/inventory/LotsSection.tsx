@@ -25,7 +25,10 @@ export function LotsSection({ product }: { product: ProductStock }): ReactNode {
         <ListRow
           key={lot.id}
           title={formatLotName(t, lot)}
-          subtitle={joinParts(formatQuantity(lot.balanceBaseUnits, product.unit), formatLotDate(t, formatters, lot))}
+          subtitle={joinParts(
+            formatQuantity(lot.balanceBaseUnits, product.unit),
+            formatLotDate(t, formatters, lot),
+          )}
           trailing={<StockBadge alert={getLotAlert(lot, today)} />}
           hasChevron
           onPress={() => navigation.navigate('StockLot', { lotId: lot.id })}

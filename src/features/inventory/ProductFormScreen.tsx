@@ -3,7 +3,15 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Collapsible } from '@/components/common';
-import { FormChoiceField, FormNumberField, FormScreen, FormTextField, RecordLoader, useSubmission, useValidatedForm } from '@/components/forms';
+import {
+  FormChoiceField,
+  FormNumberField,
+  FormScreen,
+  FormTextField,
+  RecordLoader,
+  useSubmission,
+  useValidatedForm,
+} from '@/components/forms';
 import { deleteProduct, saveProduct } from '@/db/commands/products';
 import type { Product } from '@/db/schema';
 import { toInputText } from '@/domain/numbers';
@@ -12,7 +20,12 @@ import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabase } from '@/hooks/useFarm';
 import type { ProductType, ProductUnit } from '@/types/records';
 
-const DETAIL_FIELDS = ['activeIngredient', 'registrationNumber', 'supplier', 'supplierContact'] as const;
+const DETAIL_FIELDS = [
+  'activeIngredient',
+  'registrationNumber',
+  'supplier',
+  'supplierContact',
+] as const;
 
 interface ProductFormProps {
   product: Product | null;
@@ -30,7 +43,10 @@ function ProductForm({ product, returnsToCaller }: ProductFormProps): ReactNode 
       // The type has no default, because it decides whether intervals are required.
       type: product?.type ?? null,
       unit: initialUnit,
-      reorderLevelBaseUnits: toInputText(product?.reorderLevelBaseUnits ?? 0, BASE_UNITS_PER_UNIT[initialUnit]),
+      reorderLevelBaseUnits: toInputText(
+        product?.reorderLevelBaseUnits ?? 0,
+        BASE_UNITS_PER_UNIT[initialUnit],
+      ),
       activeIngredient: product?.activeIngredient ?? '',
       registrationNumber: product?.registrationNumber ?? '',
       supplier: product?.supplier ?? '',
@@ -48,9 +64,13 @@ function ProductForm({ product, returnsToCaller }: ProductFormProps): ReactNode 
     }),
   );
   const submission = useSubmission(form, {
-    save: (fields) => database.write((transaction) => saveProduct(transaction, fields, product?.id)),
+    save: (fields) =>
+      database.write((transaction) => saveProduct(transaction, fields, product?.id)),
     errorFields: { 'inventory.errors.unitMismatch': 'unit' },
-    onSaved: (productId) => (product || returnsToCaller ? navigation.goBack() : navigation.replace('Product', { productId })),
+    onSaved: (productId) =>
+      product || returnsToCaller
+        ? navigation.goBack()
+        : navigation.replace('Product', { productId }),
   });
   const { control } = form;
   const unit = useWatch({ control, name: 'unit' });
@@ -70,11 +90,34 @@ function ProductForm({ product, returnsToCaller }: ProductFormProps): ReactNode 
       }
     >
       <FormTextField control={control} name="name" label={t('common.name')} />
-      <FormChoiceField control={control} name="type" variant="chips" label={t('common.type')} options={PRODUCT_TYPES.map((value) => ({ value, label: t(`inventory.types.${value}`) }))} />
-      <FormChoiceField control={control} name="unit" label={t('inventory.unit')} options={PRODUCT_UNITS.map((value) => ({ value, label: value }))} />
-      <FormNumberField control={control} name="reorderLevelBaseUnits" label={t('inventory.reorderLevel')} hint={t('inventory.reorderLevelHint')} suffix={unit} />
-      <Collapsible title={t('common.moreDetails')} subtitle={t('inventory.moreDetails')} shouldOpen={product !== null || submission.hasErrorIn(...DETAIL_FIELDS)}>
-        {DETAIL_FIELDS.map((name) => <FormTextField key={name} control={control} name={name} label={t(`inventory.${name}`)} />)}
+      <FormChoiceField
+        control={control}
+        name="type"
+        variant="chips"
+        label={t('common.type')}
+        options={PRODUCT_TYPES.map((value) => ({ value, label: t(`inventory.types.${value}`) }))}
+      />
+      <FormChoiceField
+        control={control}
+        name="unit"
+        label={t('inventory.unit')}
+        options={PRODUCT_UNITS.map((value) => ({ value, label: value }))}
+      />
+      <FormNumberField
+        control={control}
+        name="reorderLevelBaseUnits"
+        label={t('inventory.reorderLevel')}
+        hint={t('inventory.reorderLevelHint')}
+        suffix={unit}
+      />
+      <Collapsible
+        title={t('common.moreDetails')}
+        subtitle={t('inventory.moreDetails')}
+        shouldOpen={product !== null || submission.hasErrorIn(...DETAIL_FIELDS)}
+      >
+        {DETAIL_FIELDS.map((name) => (
+          <FormTextField key={name} control={control} name={name} label={t(`inventory.${name}`)} />
+        ))}
       </Collapsible>
     </FormScreen>
   );
@@ -83,7 +126,9 @@ function ProductForm({ product, returnsToCaller }: ProductFormProps): ReactNode 
 export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>): ReactNode {
   return (
     <RecordLoader type="product" id={route.params?.productId}>
-      {(product) => <ProductForm product={product} returnsToCaller={route.params?.returnsToCaller} />}
+      {(product) => (
+        <ProductForm product={product} returnsToCaller={route.params?.returnsToCaller} />
+      )}
     </RecordLoader>
   );
 }

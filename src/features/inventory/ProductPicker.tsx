@@ -19,12 +19,19 @@ interface ProductPickerProps extends TypedPickerProps {
   preferredType?: ProductType;
 }
 
-export function FormProductPicker<Values extends FieldValues, Output>({ control, name, preferredType, ...props }: Binding<Values, Output> & ProductPickerProps): ReactNode {
+export function FormProductPicker<Values extends FieldValues, Output>({
+  control,
+  name,
+  preferredType,
+  ...props
+}: Binding<Values, Output> & ProductPickerProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const field: BoundField<string | null> = useBoundField({ control, name });
   const { data: products = [] } = useDatabaseQuery(listProductStocks);
-  const sortedProducts = [...products].sort((a, b) => Number(b.type === preferredType) - Number(a.type === preferredType));
+  const sortedProducts = [...products].sort(
+    (a, b) => Number(b.type === preferredType) - Number(a.type === preferredType),
+  );
   return (
     <RecordPicker
       label={t('inventory.product')}
@@ -34,7 +41,10 @@ export function FormProductPicker<Values extends FieldValues, Output>({ control,
         ...PRODUCT_APPEARANCE[product.type],
         value: product.id,
         label: product.name,
-        description: joinParts(t(`inventory.types.${product.type}`), formatQuantity(product.balanceBaseUnits, product.unit)),
+        description: joinParts(
+          t(`inventory.types.${product.type}`),
+          formatQuantity(product.balanceBaseUnits, product.unit),
+        ),
       }))}
       fallbackLabel={useRecord('product', field.value)?.name}
       createAction={useOwnerAction({

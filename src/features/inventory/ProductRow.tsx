@@ -22,7 +22,9 @@ export function ProductRow({ product }: { product: ProductStock }): ReactNode {
   const navigation = useAppNavigation();
   const isWorkerMode = useIsWorkerMode();
   const today = useToday();
-  const expiringLots = product.lots.filter((lot) => lot.balanceBaseUnits > 0 && getLotAlert(lot, today));
+  const expiringLots = product.lots.filter(
+    (lot) => lot.balanceBaseUnits > 0 && getLotAlert(lot, today),
+  );
   return (
     <ListRow
       {...PRODUCT_APPEARANCE[product.type]}
@@ -33,11 +35,15 @@ export function ProductRow({ product }: { product: ProductStock }): ReactNode {
       )}
       trailing={
         <>
-          {listStockAlerts(product, today).map((alert) => <StockBadge key={alert} alert={alert} />)}
+          {listStockAlerts(product, today).map((alert) => (
+            <StockBadge key={alert} alert={alert} />
+          ))}
           <SyncMark recordId={product.id} />
         </>
       }
-      onPress={isWorkerMode ? undefined : () => navigation.navigate('Product', { productId: product.id })}
+      onPress={
+        isWorkerMode ? undefined : () => navigation.navigate('Product', { productId: product.id })
+      }
     />
   );
 }

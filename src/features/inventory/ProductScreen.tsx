@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, DetailList, QueryScreen, Screen, ScreenFooter, SummaryCard } from '@/components/common';
+import {
+  Banner,
+  Button,
+  DetailList,
+  QueryScreen,
+  Screen,
+  ScreenFooter,
+  SummaryCard,
+} from '@/components/common';
 import { getProductStock } from '@/db/queries/stock';
 import { needsReorder } from '@/domain/stock';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
@@ -20,7 +28,13 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>): Re
       {(product) => (
         <Screen
           title={product.name}
-          actions={[{ icon: 'pencil-outline', label: t('common.edit'), onPress: () => navigation.navigate('ProductForm', { productId }) }]}
+          actions={[
+            {
+              icon: 'pencil-outline',
+              label: t('common.edit'),
+              onPress: () => navigation.navigate('ProductForm', { productId }),
+            },
+          ]}
         >
           <StockLedger product={product}>
             <SummaryCard
@@ -28,11 +42,19 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>): Re
               value={formatQuantity(product.balanceBaseUnits, product.unit)}
               figures={[
                 { label: t('common.type'), value: t(`inventory.types.${product.type}`) },
-                { label: t('inventory.reorderLevel'), value: formatQuantity(product.reorderLevelBaseUnits, product.unit) },
+                {
+                  label: t('inventory.reorderLevel'),
+                  value: formatQuantity(product.reorderLevelBaseUnits, product.unit),
+                },
               ]}
             />
             {needsReorder(product) && (
-              <Banner icon="cart-outline" tone="warning" title={t('inventory.alerts.reorder')} message={t('inventory.alertMessages.reorder')} />
+              <Banner
+                icon="cart-outline"
+                tone="warning"
+                title={t('inventory.alerts.reorder')}
+                message={t('inventory.alertMessages.reorder')}
+              />
             )}
             <LotsSection product={product} />
             <DetailList
@@ -45,7 +67,11 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>): Re
             />
           </StockLedger>
           <ScreenFooter>
-            <Button icon="tray-arrow-down" label={t('inventory.receive')} onPress={() => navigation.navigate('ReceiveStock', { productId })} />
+            <Button
+              icon="tray-arrow-down"
+              label={t('inventory.receive')}
+              onPress={() => navigation.navigate('ReceiveStock', { productId })}
+            />
           </ScreenFooter>
         </Screen>
       )}

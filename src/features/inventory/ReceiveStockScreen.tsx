@@ -21,7 +21,9 @@ function EditLotScreen({ lotId }: { lotId: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <QueryScreen title={t('inventory.editLot')} query={useDatabaseQuery(getLotDetail, lotId)}>
-      {(detail) => <LotForm products={[detail.product]} initialProductId={detail.product.id} detail={detail} />}
+      {(detail) => (
+        <LotForm products={[detail.product]} initialProductId={detail.product.id} detail={detail} />
+      )}
     </QueryScreen>
   );
 }

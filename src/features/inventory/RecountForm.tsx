@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormNumberField, FormScreen, FormTextField, useSubmission, useValidatedForm } from '@/components/forms';
+import {
+  FormNumberField,
+  FormScreen,
+  FormTextField,
+  useSubmission,
+  useValidatedForm,
+} from '@/components/forms';
 import { recountLot } from '@/db/commands/stock';
 import type { LotDetail } from '@/db/queries/stock';
 import { BASE_UNITS_PER_UNIT } from '@/domain/stock';
@@ -18,12 +24,19 @@ export function RecountForm({ detail }: { detail: LotDetail }): ReactNode {
     note: rules.optionalNote(),
   }));
   const submission = useSubmission(form, {
-    save: (fields) => database.write((transaction) => recountLot(transaction, { ...fields, lotId: lot.id })),
+    save: (fields) =>
+      database.write((transaction) => recountLot(transaction, { ...fields, lotId: lot.id })),
   });
   return (
     <FormScreen title={t('inventory.adjustments.recount')} submission={submission}>
       <LotHeader {...detail} />
-      <FormNumberField control={form.control} name="countedBaseUnits" label={t('inventory.counted')} hint={t('inventory.countedHint')} suffix={product.unit} />
+      <FormNumberField
+        control={form.control}
+        name="countedBaseUnits"
+        label={t('inventory.counted')}
+        hint={t('inventory.countedHint')}
+        suffix={product.unit}
+      />
       <FormTextField control={form.control} name="note" label={t('common.note')} multiline />
     </FormScreen>
   );

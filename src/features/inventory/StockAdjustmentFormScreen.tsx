@@ -10,7 +10,9 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { AdjustmentForm } from './AdjustmentForm';
 import { RecountForm } from './RecountForm';
 
-export function StockAdjustmentFormScreen({ route }: ScreenProps<'StockAdjustmentForm'>): ReactNode {
+export function StockAdjustmentFormScreen({
+  route,
+}: ScreenProps<'StockAdjustmentForm'>): ReactNode {
   const { t } = useTranslation();
   const { lotId, type, adjustmentId } = route.params;
   const detailQuery = useDatabaseQuery(getLotDetail, lotId);

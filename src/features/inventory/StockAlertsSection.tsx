@@ -16,12 +16,17 @@ export function StockAlertsSection(): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
   const { data: products = [] } = useDatabaseQuery(listProductStocks);
-  const action = useOwnerAction({ label: t('inventory.title'), onPress: () => navigation.navigate('Inventory') });
+  const action = useOwnerAction({
+    label: t('inventory.title'),
+    onPress: () => navigation.navigate('Inventory'),
+  });
   const alertedProducts = products.filter((product) => listStockAlerts(product, today).length > 0);
   if (alertedProducts.length === 0) return null;
   return (
     <Section title={t('inventory.stock')} action={action}>
-      {alertedProducts.map((product) => <ProductRow key={product.id} product={product} />)}
+      {alertedProducts.map((product) => (
+        <ProductRow key={product.id} product={product} />
+      ))}
     </Section>
   );
 }

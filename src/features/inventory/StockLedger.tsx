@@ -32,12 +32,17 @@ export function StockLedger({ product, lotId, children }: StockLedgerProps): Rea
   const { formatRelativeDate } = useFormatters();
   const navigation = useAppNavigation();
   const { limit, loadMore } = usePageLimit();
-  const movementsQuery = useDatabaseQuery(listStockMovements, { productId: product.id, lotId }, limit);
+  const movementsQuery = useDatabaseQuery(
+    listStockMovements,
+    { productId: product.id, lotId },
+    limit,
+  );
   const movements = movementsQuery.data ?? [];
 
   function openMovement({ type, id, lotId: movedLotId }: StockMovement): void {
     if (type === 'application') navigation.navigate('Application', { applicationId: id });
-    else if (type === 'receipt') navigation.navigate(lotId ? 'ReceiveStock' : 'StockLot', { lotId: id });
+    else if (type === 'receipt')
+      navigation.navigate(lotId ? 'ReceiveStock' : 'StockLot', { lotId: id });
     else navigation.navigate('StockAdjustmentForm', { lotId: movedLotId, type, adjustmentId: id });
   }
 
@@ -49,12 +54,23 @@ export function StockLedger({ product, lotId, children }: StockLedgerProps): Rea
       header={
         <>
           {children}
-          {movements.length > 0 && <Text role="heading" variant="heading" className="pt-2">{t('inventory.ledger')}</Text>}
+          {movements.length > 0 && (
+            <Text role="heading" variant="heading" className="pt-2">
+              {t('inventory.ledger')}
+            </Text>
+          )}
         </>
       }
       empty={
         <QueryView query={movementsQuery}>
-          {() => <EmptyState isCompact scene="stock" title={t('inventory.noStock.title')} message={t('inventory.noStock.message')} />}
+          {() => (
+            <EmptyState
+              isCompact
+              scene="stock"
+              title={t('inventory.noStock.title')}
+              message={t('inventory.noStock.message')}
+            />
+          )}
         </QueryView>
       }
       renderItem={(movement) => (
@@ -62,9 +78,16 @@ export function StockLedger({ product, lotId, children }: StockLedgerProps): Rea
           {...MOVEMENT_APPEARANCE[movement.type]}
           variant="plain"
           title={t(`inventory.movements.${movement.type}`)}
-          subtitle={joinParts(formatRelativeDate(movement.date), movement.description, !lotId && movement.lotNumber)}
+          subtitle={joinParts(
+            formatRelativeDate(movement.date),
+            movement.description,
+            !lotId && movement.lotNumber,
+          )}
           trailing={<SyncMark recordId={movement.id} />}
-          value={(movement.deltaBaseUnits > 0 ? '+' : '') + formatQuantity(movement.deltaBaseUnits, product.unit)}
+          value={
+            (movement.deltaBaseUnits > 0 ? '+' : '') +
+            formatQuantity(movement.deltaBaseUnits, product.unit)
+          }
           valueColor={movement.deltaBaseUnits > 0 ? 'primary' : 'text'}
           onPress={() => openMovement(movement)}
         />

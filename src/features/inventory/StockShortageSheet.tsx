@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Sheet, StatRow, useDeferredAction, type Action, type SheetStateProps } from '@/components/common';
+import {
+  Button,
+  EmptyState,
+  Sheet,
+  StatRow,
+  useDeferredAction,
+  type Action,
+  type SheetStateProps,
+} from '@/components/common';
 import type { StockShortage } from '@/db/commands/applications';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatQuantity } from '@/i18n/quantityFormat';
@@ -15,7 +23,13 @@ interface StockShortageSheetProps extends SheetStateProps {
 }
 
 /** Explains a blocked save. The forms that it opens return to the caller's form. */
-export function StockShortageSheet({ isOpen, onClose, shortage, alternative, onReceive }: StockShortageSheetProps): ReactNode {
+export function StockShortageSheet({
+  isOpen,
+  onClose,
+  shortage,
+  alternative,
+  onReceive,
+}: StockShortageSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { closeAndRun, onHidden } = useDeferredAction(onClose);
@@ -29,23 +43,47 @@ export function StockShortageSheet({ isOpen, onClose, shortage, alternative, onR
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} onHidden={onHidden} title={title} hasHeader={false}>
-      <EmptyState isCompact scene="stock" title={title} message={t('inventory.shortage.message', { name: product.name })} />
+      <EmptyState
+        isCompact
+        scene="stock"
+        title={title}
+        message={t('inventory.shortage.message', { name: product.name })}
+      />
       <StatRow
         stats={[
-          { label: t('inventory.shortage.required'), value: formatQuantity(requiredBaseUnits, product.unit) },
-          { label: t('inventory.shortage.available'), value: formatQuantity(availableBaseUnits, product.unit), color: 'error' },
+          {
+            label: t('inventory.shortage.required'),
+            value: formatQuantity(requiredBaseUnits, product.unit),
+          },
+          {
+            label: t('inventory.shortage.available'),
+            value: formatQuantity(availableBaseUnits, product.unit),
+            color: 'error',
+          },
         ]}
       />
-      <Button icon="tray-arrow-down" label={t('inventory.receive')} onPress={() => closeAndRun(openReceiveForm)} />
+      <Button
+        icon="tray-arrow-down"
+        label={t('inventory.receive')}
+        onPress={() => closeAndRun(openReceiveForm)}
+      />
       {lotId !== null && (
         <Button
           variant="secondary"
           icon="scale-balance"
           label={t('inventory.adjustments.recount')}
-          onPress={() => closeAndRun(() => navigation.navigate('StockAdjustmentForm', { lotId, type: 'recount' }))}
+          onPress={() =>
+            closeAndRun(() =>
+              navigation.navigate('StockAdjustmentForm', { lotId, type: 'recount' }),
+            )
+          }
         />
       )}
-      <Button {...alternative} variant="secondary" onPress={() => closeAndRun(alternative.onPress)} />
+      <Button
+        {...alternative}
+        variant="secondary"
+        onPress={() => closeAndRun(alternative.onPress)}
+      />
     </Sheet>
   );
 }

@@ -22,7 +22,10 @@ export const inventoryFeature: Feature = {
     ProductForm: ProductFormScreen,
     StockLot: StockLotScreen,
   },
-  sharedScreens: { ReceiveStock: ReceiveStockScreen, StockAdjustmentForm: StockAdjustmentFormScreen },
+  sharedScreens: {
+    ReceiveStock: ReceiveStockScreen,
+    StockAdjustmentForm: StockAdjustmentFormScreen,
+  },
   slots: {
     growTiles: [{ order: 10, Component: InventoryTile }],
     todaySections: [{ order: 10, Component: StockAlertsSection }],

@@ -56,11 +56,17 @@ describe('a product with 2 L in stock', () => {
     await fillField('Total cost', '7800');
     await pressButton('Save');
     await screen.findByText('Saved');
-    expect(await phone.read((db) => db.select().from(expenses))).toMatchObject([{ amountCents: 780_000 }]);
+    expect(await phone.read((db) => db.select().from(expenses))).toMatchObject([
+      { amountCents: 780_000 },
+    ]);
   });
 
   test('is received without a cost in worker mode', async () => {
-    await renderApp(phone, { route: 'ReceiveStock', params: { productId }, session: { isWorkerMode: true } });
+    await renderApp(phone, {
+      route: 'ReceiveStock',
+      params: { productId },
+      session: { isWorkerMode: true },
+    });
     await screen.findByLabelText('Quantity received');
     expect(screen.queryByLabelText('Total cost')).toBeNull();
   });

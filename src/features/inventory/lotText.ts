@@ -7,7 +7,11 @@ export function formatLotName(t: Translate, { lotNumber }: Pick<StockLot, 'lotNu
 }
 
 /** The expiry, or the day of receipt for a lot without one. */
-export function formatLotDate(t: Translate, { formatDate }: Formatters, { expiry, receivedOn }: StockLot): string {
+export function formatLotDate(
+  t: Translate,
+  { formatDate }: Formatters,
+  { expiry, receivedOn }: StockLot,
+): string {
   return expiry
     ? t('inventory.expiresOn', { date: formatDate(expiry) })
     : t('inventory.receivedOnDate', { date: formatDate(receivedOn) });

@@ -10,13 +10,20 @@ let phone, farm;
 beforeEach(async () => {
   phone = await createTestPhone();
   farm = await phone.write(buildPlantedTunnel);
-  await phone.write(buildSpray, { targetType: 'tunnel', targetId: farm.tunnelId, reiHours: 4, phiDays: 7 });
+  await phone.write(buildSpray, {
+    targetType: 'tunnel',
+    targetId: farm.tunnelId,
+    reiHours: 4,
+    phiDays: 7,
+  });
 });
 
 test('Today shows No entry before Do not harvest', async () => {
   await renderApp(phone);
   await screen.findByText('Do not harvest: Red pepper');
-  const titles = screen.getAllByText(/^(No entry|Do not harvest):/).map((title) => title.props.children);
+  const titles = screen
+    .getAllByText(/^(No entry|Do not harvest):/)
+    .map((title) => title.props.children);
   expect(titles).toEqual(['No entry: T1', 'Do not harvest: Red pepper']);
 });
 
@@ -61,7 +68,9 @@ describe('a harvest that turns out to be inside a PHI', () => {
   });
 
   test('shows on Today with its buyer', async () => {
-    expect(await screen.findByText('Red pepper · 80 kg · 9 Jan · Sold to Green Basket')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Red pepper · 80 kg · 9 Jan · Sold to Green Basket'),
+    ).toBeOnTheScreen();
   });
 
   test('leaves Today once it has a reason', async () => {

@@ -409,6 +409,7 @@ CREATE INDEX `applications_by_target` ON `applications` (`target_id`,`applied_at
 CREATE INDEX `applications_by_product` ON `applications` (`product_id`,`applied_at`);--> statement-breakpoint
 CREATE INDEX `applications_by_tank` ON `applications` (`tank_id`);--> statement-breakpoint
 CREATE INDEX `applications_by_irrigation_log` ON `applications` (`irrigation_log_id`,`applied_at`);--> statement-breakpoint
+CREATE INDEX `manual_applications_by_product` ON `applications` (`product_id`,`applied_at`) WHERE irrigation_log_id is null;--> statement-breakpoint
 CREATE INDEX `applications_by_rei_end` ON `applications` (unixepoch(applied_at) + rei_hours * 3600) WHERE deleted = 0 and rei_hours > 0;--> statement-breakpoint
 CREATE INDEX `applications_by_phi_end` ON `applications` (`target_id`,unixepoch(applied_at) + phi_days * 86400,`applied_at`) WHERE deleted = 0 and phi_days > 0;--> statement-breakpoint
 CREATE INDEX `applications_with_plant_phi` ON `applications` (`target_type`,`target_id`) WHERE deleted = 0 and phi_days > 0 and target_type = 'plant';--> statement-breakpoint

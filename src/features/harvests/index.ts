@@ -10,6 +10,7 @@ import { HarvestsTile, WeeklyYieldCaption } from './WeeklyYield';
 export { GradeMix } from './GradeMix';
 export { NoHarvestsState } from './NoHarvestsState';
 export { PickingList } from './PickingList';
+export { PickingRow } from './PickingRow';
 export { RevenueCard } from './RevenueCard';
 export { UnpricedBanner } from './UnpricedBanner';
 export { useRevenueText } from './useRevenueText';

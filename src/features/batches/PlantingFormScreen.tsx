@@ -3,9 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, type FormScreenProps } from '@/components/forms';
+import { parseTypedCount } from '@/components/forms/parseTypedCount';
 import { calculateBagFill } from '@/domain/batches';
 
-import { parseTypedCount, type BagSelectionValues } from './bagSelectionForm';
+import type { BagSelectionValues } from './bagSelectionForm';
 import { useSelectedBagCounts } from './useSelectedBagCounts';
 
 interface PlantingFormScreenProps extends Omit<FormScreenProps, 'summary'> {

@@ -5,6 +5,7 @@ import {
   type FieldRuleMap,
   type FieldRules,
 } from '@/components/forms';
+import { parseTypedCount } from '@/components/forms/parseTypedCount';
 import type { BagSelection } from '@/db/queries/bagSelection';
 import { MAX_PLANTS_PER_BAG } from '@/domain/batches';
 import type { Translate } from '@/i18n';
@@ -38,16 +39,6 @@ export function createBagSelectionValues(
     lastPosition: '',
     plantsPerBag: '1',
   };
-}
-
-/** Reads a count for a live preview. Returns `null` while `input` is not a positive integer. */
-export function parseTypedCount(t: Translate, input: string): number | null {
-  try {
-    return parseNumberField(t, input, { isPositive: true });
-  } catch (error) {
-    if (error instanceof FieldError) return null;
-    throw error;
-  }
 }
 
 /** Only the fields that `values.scope` shows are checked. */

@@ -11,7 +11,6 @@ export { BagSelectionFields } from './BagSelectionFields';
 export {
   buildBagSelectionRules,
   createBagSelectionValues,
-  parseTypedCount,
   toBagSelection,
 } from './bagSelectionForm';
 export { BatchList } from './BatchList';

@@ -1,10 +1,11 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { parseTypedCount } from '@/components/forms/parseTypedCount';
 import { countSelectedBags, type BagCounts } from '@/db/queries/bagSelection';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
-import { parseTypedCount, toBagSelection, type BagSelectionValues } from './bagSelectionForm';
+import { toBagSelection, type BagSelectionValues } from './bagSelectionForm';
 
 /** Counts the bags that the surrounding form selects, as it is edited. */
 export function useSelectedBagCounts(): BagCounts | undefined {

@@ -16,7 +16,7 @@ import { deleteSowing, saveSowing } from '@/db/commands/nursery';
 import { getSowingFormContext, type SowingFormContext } from '@/db/queries/nurseryForms';
 import { sumBy } from '@/domain/collections';
 import { countRemainingSeedlings } from '@/domain/nursery';
-import { parseTypedCount } from '@/features/batches';
+import { parseTypedCount } from '@/components/forms/parseTypedCount';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDatabase } from '@/hooks/useFarm';

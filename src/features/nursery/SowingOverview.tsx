@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { RankedBar } from '@/components/charts';
-import { Card, SummaryCard, Text } from '@/components/common';
-import { CropPicture } from '@/components/drawings';
-import { SyncMark } from '@/components/records';
+import { Card, SummaryCard } from '@/components/common';
+import { CropHeading } from '@/components/records/CropHeading';
 import type { Sowing } from '@/db/queries/nursery';
 import {
   calculateGerminationRate,
@@ -27,19 +25,7 @@ export function SowingOverview({ sowing }: { sowing: Sowing }): ReactNode {
 
   return (
     <>
-      <View className="flex-row items-center gap-3.5">
-        <CropPicture illustration={sowing.crop?.illustration} size={76} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="heading">{sowing.crop?.name ?? t('nursery.sowing.title')}</Text>
-          <Text variant="caption" color="muted">
-            {joinParts(
-              sowing.bed?.name,
-              t('nursery.sowing.sownOn', { date: formatDate(sowing.sownDate) }),
-            )}
-          </Text>
-        </View>
-        <SyncMark recordId={sowing.id} />
-      </View>
+<CropHeading recordId={sowing.id} illustration={sowing.crop?.illustration} title={sowing.crop?.name ?? t('nursery.sowing.title')} subtitle={joinParts(sowing.bed?.name, t('nursery.sowing.sownOn', { date: formatDate(sowing.sownDate) }))} />
       <SummaryCard
         label={t('nursery.sowing.remaining')}
         value={formatNumber(remainingCount)}

@@ -10,6 +10,7 @@ import {
   useValidatedForm,
   type BoundField,
 } from '@/components/forms';
+import { parseTypedCount } from '@/components/forms/parseTypedCount';
 import { RecordPicker } from '@/components/records';
 import { transplantSeedlings } from '@/db/commands/nursery';
 import { listEmptyBagIds } from '@/db/queries/bagSelection';
@@ -19,7 +20,6 @@ import {
   BagSelectionFields,
   buildBagSelectionRules,
   createBagSelectionValues,
-  parseTypedCount,
   PlantingFormScreen,
   toBagSelection,
   useBatchNameSuggestion,

@@ -1,3 +1,7 @@
-export type SeasonsRoutes = Record<never, never>;
+export type SeasonsRoutes = {
+  Seasons: { season?: string } | undefined;
+  SeasonPlan: { planId: string };
+  SeasonPlanForm: { planId?: string; season?: string } | undefined;
+};
 
-export type SeasonsErrorCode = never;
+export type SeasonsErrorCode = 'seasons.errors.endBeforeStart' | 'seasons.errors.tooLong';

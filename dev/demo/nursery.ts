@@ -1,5 +1,6 @@
 import { activateBatch, updateBatch } from '@/db/commands/batches';
 import { saveBed, saveSowing, transplantSeedlings } from '@/db/commands/nursery';
+import { createUnplacedPlants } from '@/db/commands/planting';
 import { saveSeasonPlan } from '@/db/commands/seasonPlans';
 import { addDays } from '@/domain/dates';
 import { getSeasonPreset } from '@/domain/seasons';
@@ -21,9 +22,17 @@ const NEXT_SEASON_PLANS = [
   { cropKey: 'lettuce', targetBags: 240, startDay: 110, endDay: 165 },
 ] as const;
 
-function seedSowing(demo: DemoFarm, daysAgo: number, { cropKey, ...fields }: DemoSowing): Promise<string> {
+function seedSowing(
+  demo: DemoFarm,
+  daysAgo: number,
+  { cropKey, ...fields }: DemoSowing,
+): Promise<string> {
   return demo.writeOn(daysAgo, (transaction) =>
-    saveSowing(transaction, { ...fields, cropId: demo.cropIds[cropKey], sownDate: transaction.today }),
+    saveSowing(transaction, {
+      ...fields,
+      cropId: demo.cropIds[cropKey],
+      sownDate: transaction.today,
+    }),
   );
 }
 
@@ -40,10 +49,25 @@ async function seedBeds(demo: DemoFarm): Promise<void> {
     sownCount: 180,
     lostCount: 16,
   });
-  await seedSowing(demo, 26, { bedId: shadeHouseId, cropKey: 'tomato', sownCount: 120, lostCount: 9 });
-  await seedSowing(demo, 4, { bedId: trayRackId, cropKey: 'saladCucumber', sownCount: 400, lostCount: 12 });
+  await seedSowing(demo, 26, {
+    bedId: shadeHouseId,
+    cropKey: 'tomato',
+    sownCount: 120,
+    lostCount: 9,
+  });
+  await seedSowing(demo, 4, {
+    bedId: trayRackId,
+    cropKey: 'saladCucumber',
+    sownCount: 400,
+    lostCount: 12,
+  });
 
-  const lettuceSowingId = await seedSowing(demo, 27, { bedId: shadeHouseId, cropKey: 'lettuce', sownCount: 36, lostCount: 6 });
+  const lettuceSowingId = await seedSowing(demo, 27, {
+    bedId: shadeHouseId,
+    cropKey: 'lettuce',
+    sownCount: 36,
+    lostCount: 6,
+  });
   await demo.writeOn(5, async (transaction) => {
     const { batchId } = await transplantSeedlings(transaction, {
       seedlingId: lettuceSowingId,
@@ -52,13 +76,23 @@ async function seedBeds(demo: DemoFarm): Promise<void> {
       bagIds: demo.tunnels.T4.bagIds,
       plantedOn: transaction.today,
     });
+    await createUnplacedPlants(transaction, {
+      batchId,
+      plantCount: 4,
+      method: 'directSowing',
+      plantedOn: transaction.today,
+    });
     await activateBatch(transaction, batchId);
   });
 }
 
 async function seedCurrentSeason(demo: DemoFarm): Promise<void> {
   const { yellowPepper, cucumber, tomato } = demo.batches;
-  const scotchBonnet = { batchId: demo.planningBatchId, cropId: demo.cropIds.scotchBonnet, plantedDaysAgo: -10 };
+  const scotchBonnet = {
+    batchId: demo.planningBatchId,
+    cropId: demo.cropIds.scotchBonnet,
+    plantedDaysAgo: -10,
+  };
   const plans = [
     { batch: yellowPepper, targetBags: 480, dayCount: 150 },
     { batch: cucumber, targetBags: 300, dayCount: 85 },

@@ -36,8 +36,14 @@ export function getSeasonPreset(date: CalendarDate): Season {
 }
 
 /** Returns the next three presets, then other planned seasons that are open or `selectedName`. */
-export function listSeasonChoices(plannedSeasons: readonly Season[], today: CalendarDate, selectedName?: string): Season[] {
-  const presets = [0, 1, 2].map((index) => getSeasonPreset(addMonths(today, index * SEASON_MONTH_COUNT)));
+export function listSeasonChoices(
+  plannedSeasons: readonly Season[],
+  today: CalendarDate,
+  selectedName?: string,
+): Season[] {
+  const presets = [0, 1, 2].map((index) =>
+    getSeasonPreset(addMonths(today, index * SEASON_MONTH_COUNT)),
+  );
   const others = plannedSeasons
     .filter(({ name }) => !presets.some((preset) => preset.name === name))
     .filter(({ name, endDate }) => endDate >= today || name === selectedName);
@@ -45,7 +51,10 @@ export function listSeasonChoices(plannedSeasons: readonly Season[], today: Cale
 }
 
 /** Returns the latest running season, else the next, else the last. `seasons` is in date order. */
-export function findCurrentSeason(seasons: readonly Season[], today: CalendarDate): Season | undefined {
+export function findCurrentSeason(
+  seasons: readonly Season[],
+  today: CalendarDate,
+): Season | undefined {
   return (
     seasons.filter((season) => containsDate(season, today)).at(-1) ??
     seasons.find((season) => season.startDate > today) ??

@@ -13,7 +13,13 @@ interface CropHeadingProps extends PropsWithChildren {
 }
 
 /** Heads the screen of a record that belongs to a crop. `children` go below `subtitle`. */
-export function CropHeading({ recordId, illustration, title, subtitle, children }: CropHeadingProps): ReactNode {
+export function CropHeading({
+  recordId,
+  illustration,
+  title,
+  subtitle,
+  children,
+}: CropHeadingProps): ReactNode {
   return (
     <View className="flex-row items-center gap-3.5">
       <CropPicture illustration={illustration} size={76} />

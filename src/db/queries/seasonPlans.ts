@@ -1,11 +1,31 @@
-import { and, countDistinct, eq, getTableColumns, gte, lte, max, min, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  countDistinct,
+  eq,
+  getTableColumns,
+  gte,
+  lte,
+  max,
+  min,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 
 import type { DateRange } from '@/domain/dates';
 import { RuleError } from '@/domain/ruleError';
 import { calculatePeakBags, findCurrentSeason, type Season } from '@/domain/seasons';
 import type { CalendarDate } from '@/types/records';
 
-import { bags, batches, crops, plants, seasonPlans, type Batch, type Crop, type SeasonPlan } from '../schema';
+import {
+  bags,
+  batches,
+  crops,
+  plants,
+  seasonPlans,
+  type Batch,
+  type Crop,
+  type SeasonPlan,
+} from '../schema';
 import { isNotDeleted, sumOrZero } from '../sql';
 import type { Db } from '../types';
 import { countRows } from './records';
@@ -53,7 +73,10 @@ export async function findSeasonPlan(db: Db, planId: string): Promise<SeasonPlan
   return plan ?? null;
 }
 
-export async function getSeasonPlanDetail(db: Db, planId: string): Promise<{ plan: SeasonPlanSummary; batches: Batch[] }> {
+export async function getSeasonPlanDetail(
+  db: Db,
+  planId: string,
+): Promise<{ plan: SeasonPlanSummary; batches: Batch[] }> {
   const plan = await findSeasonPlan(db, planId);
   if (!plan) throw new RuleError('common.errors.recordMissing');
   return {
@@ -81,11 +104,21 @@ export function listSeasons(db: Db): Promise<Season[]> {
 }
 
 /** Counts the plans of every season that overlap `range`, except `excludedPlanId`. */
-export async function getBagCapacity(db: Db, range: DateRange, excludedPlanId?: string): Promise<BagCapacity> {
+export async function getBagCapacity(
+  db: Db,
+  range: DateRange,
+  excludedPlanId?: string,
+): Promise<BagCapacity> {
   const plans = await db
     .select()
     .from(seasonPlans)
-    .where(and(lte(seasonPlans.startDate, range.endDate), gte(seasonPlans.endDate, range.startDate), isNotDeleted(seasonPlans)));
+    .where(
+      and(
+        lte(seasonPlans.startDate, range.endDate),
+        gte(seasonPlans.endDate, range.startDate),
+        isNotDeleted(seasonPlans),
+      ),
+    );
   const countedPlans = plans.filter((plan) => plan.id !== excludedPlanId);
   return {
     peakBags: calculatePeakBags(countedPlans, range),
@@ -94,9 +127,14 @@ export async function getBagCapacity(db: Db, range: DateRange, excludedPlanId?: 
 }
 
 /** Describes `seasonName`, or else the current season. Returns `null` when there is no plan. */
-export async function getSeasonOverview(db: Db, today: CalendarDate, seasonName?: string): Promise<SeasonOverview | null> {
+export async function getSeasonOverview(
+  db: Db,
+  today: CalendarDate,
+  seasonName?: string,
+): Promise<SeasonOverview | null> {
   const seasons = await listSeasons(db);
-  const season = seasons.find(({ name }) => name === seasonName) ?? findCurrentSeason(seasons, today);
+  const season =
+    seasons.find(({ name }) => name === seasonName) ?? findCurrentSeason(seasons, today);
   if (!season) return null;
   return {
     seasons,

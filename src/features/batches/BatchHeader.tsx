@@ -23,9 +23,17 @@ export function BatchHeader({ batch }: { batch: BatchSummary }): ReactNode {
   const ringRatio = ratio ?? (batch.firstPlantedOn && batch.livingCount === 0 ? 1 : 0);
   return (
     <>
-<CropHeading recordId={batch.id} illustration={batch.crop?.illustration} title={batch.name} subtitle={joinParts(batch.crop?.name, batch.variety)}>
-<Badge {...STATUS_APPEARANCE[batch.status]} label={t(`common.batchStatuses.${batch.status}`)} />
-</CropHeading>
+      <CropHeading
+        recordId={batch.id}
+        illustration={batch.crop?.illustration}
+        title={batch.name}
+        subtitle={joinParts(batch.crop?.name, batch.variety)}
+      >
+        <Badge
+          {...STATUS_APPEARANCE[batch.status]}
+          label={t(`common.batchStatuses.${batch.status}`)}
+        />
+      </CropHeading>
       <SummaryCard
         label={t('batches.progress.title')}
         value={headline}

@@ -11,12 +11,12 @@ import {
   useSubmission,
   type BoundField,
 } from '@/components/forms';
+import { parseTypedCount } from '@/components/forms/parseTypedCount';
 import { FormBatchPicker, FormCropPicker, FormPhotoField } from '@/components/records';
 import { deleteSowing, saveSowing } from '@/db/commands/nursery';
 import { getSowingFormContext, type SowingFormContext } from '@/db/queries/nurseryForms';
 import { sumBy } from '@/domain/collections';
 import { countRemainingSeedlings } from '@/domain/nursery';
-import { parseTypedCount } from '@/components/forms/parseTypedCount';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDatabase } from '@/hooks/useFarm';

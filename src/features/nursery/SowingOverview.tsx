@@ -25,7 +25,15 @@ export function SowingOverview({ sowing }: { sowing: Sowing }): ReactNode {
 
   return (
     <>
-<CropHeading recordId={sowing.id} illustration={sowing.crop?.illustration} title={sowing.crop?.name ?? t('nursery.sowing.title')} subtitle={joinParts(sowing.bed?.name, t('nursery.sowing.sownOn', { date: formatDate(sowing.sownDate) }))} />
+      <CropHeading
+        recordId={sowing.id}
+        illustration={sowing.crop?.illustration}
+        title={sowing.crop?.name ?? t('nursery.sowing.title')}
+        subtitle={joinParts(
+          sowing.bed?.name,
+          t('nursery.sowing.sownOn', { date: formatDate(sowing.sownDate) }),
+        )}
+      />
       <SummaryCard
         label={t('nursery.sowing.remaining')}
         value={formatNumber(remainingCount)}

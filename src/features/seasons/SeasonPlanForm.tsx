@@ -3,7 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup, Field, FieldRow } from '@/components/common';
-import { FormDateField, FormNumberField, FormScreen, FormTextField, useSubmission } from '@/components/forms';
+import {
+  FormDateField,
+  FormNumberField,
+  FormScreen,
+  FormTextField,
+  useSubmission,
+} from '@/components/forms';
 import { parseTypedCount } from '@/components/forms/parseTypedCount';
 import { FormCropPicker } from '@/components/records';
 import { deleteSeasonPlan, saveSeasonPlan } from '@/db/commands/seasonPlans';
@@ -25,7 +31,12 @@ interface SeasonPlanFormProps {
   defaultSeason: Season;
 }
 
-export function SeasonPlanForm({ title, plan, seasons, defaultSeason }: SeasonPlanFormProps): ReactNode {
+export function SeasonPlanForm({
+  title,
+  plan,
+  seasons,
+  defaultSeason,
+}: SeasonPlanFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const database = useDatabase();
@@ -33,10 +44,15 @@ export function SeasonPlanForm({ title, plan, seasons, defaultSeason }: SeasonPl
   const submission = useSubmission(form, {
     async save({ customName, ...fields }) {
       const season = fields.season === CUSTOM_SEASON ? customName : fields.season;
-      await database.write((transaction) => saveSeasonPlan(transaction, { ...fields, season }, plan?.id));
+      await database.write((transaction) =>
+        saveSeasonPlan(transaction, { ...fields, season }, plan?.id),
+      );
       return season;
     },
-    errorFields: { 'seasons.errors.endBeforeStart': 'endDate', 'seasons.errors.tooLong': 'endDate' },
+    errorFields: {
+      'seasons.errors.endBeforeStart': 'endDate',
+      'seasons.errors.tooLong': 'endDate',
+    },
     onSaved: (season) => (plan ? navigation.goBack() : navigation.popTo('Seasons', { season })),
   });
   const { control, setValue } = form;
@@ -45,7 +61,10 @@ export function SeasonPlanForm({ title, plan, seasons, defaultSeason }: SeasonPl
     name: ['season', 'startDate', 'endDate', 'targetBags'],
   });
   const { data: capacity } = useDatabaseQuery(getBagCapacity, { startDate, endDate }, plan?.id);
-  const seasonOptions = seasons.map(({ name }) => ({ value: name, label: formatSeasonName(t, name) }));
+  const seasonOptions = seasons.map(({ name }) => ({
+    value: name,
+    label: formatSeasonName(t, name),
+  }));
 
   function selectSeason(name: string): void {
     setValue('season', name, { shouldDirty: true });

@@ -28,7 +28,9 @@ export function SeasonPlanFormScreen({ route }: ScreenProps<'SeasonPlanForm'>): 
                 title={title}
                 plan={plan}
                 seasons={seasons}
-                defaultSeason={seasons.find(({ name }) => name === season) ?? getSeasonPreset(today)}
+                defaultSeason={
+                  seasons.find(({ name }) => name === season) ?? getSeasonPreset(today)
+                }
               />
             );
           }}

@@ -40,7 +40,9 @@ function PlanOverview({ plan }: { plan: SeasonPlanSummary }): ReactNode {
         label={t('seasons.unbatched')}
         value={t('common.bagCount', { count: countUnbatchedBags(plan) })}
         caption={t('seasons.batchedBags', { batchedBags, targetBags })}
-        trailing={<ProgressRing isOnGradient size={68} ratio={ratio} label={formatPercent(ratio)} />}
+        trailing={
+          <ProgressRing isOnGradient size={68} ratio={ratio} label={formatPercent(ratio)} />
+        }
       />
     </>
   );

@@ -76,7 +76,11 @@ export function SeasonTimeline({ season, plans }: SeasonTimelineProps): ReactNod
               }}
             />
             {timeline.monthStarts.slice(1).map((date) => (
-              <View key={date} className="absolute h-4 w-px bg-card" style={{ left: toPercentage(getOffset(date)) }} />
+              <View
+                key={date}
+                className="absolute h-4 w-px bg-card"
+                style={{ left: toPercentage(getOffset(date)) }}
+              />
             ))}
             {showsToday && (
               <View

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   Chip,
@@ -17,7 +18,6 @@ import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormatters } from '@/hooks/useFormatters';
-import { View } from 'react-native';
 
 import { CapacitySummary } from './CapacitySummary';
 import { formatSeasonName } from './formatSeasonName';
@@ -59,7 +59,8 @@ export function SeasonsScreen({ route, navigation }: ScreenProps<'Seasons'>): Re
   const addAction: IconButtonProps = {
     icon: 'plus',
     label: t('seasons.add'),
-    onPress: () => navigation.navigate('SeasonPlanForm', { season: overviewQuery.data?.season.name }),
+    onPress: () =>
+      navigation.navigate('SeasonPlanForm', { season: overviewQuery.data?.season.name }),
   };
   return (
     <Screen title={t('seasons.title')} actions={[addAction]}>
@@ -68,7 +69,10 @@ export function SeasonsScreen({ route, navigation }: ScreenProps<'Seasons'>): Re
           <ScreenContent>
             {overview ? (
               <>
-                <SeasonFilter overview={overview} onChange={(season) => navigation.setParams({ season })} />
+                <SeasonFilter
+                  overview={overview}
+                  onChange={(season) => navigation.setParams({ season })}
+                />
                 <CapacitySummary {...overview.capacity} />
                 <SeasonTimeline season={overview.season} plans={overview.plans} />
                 <Section title={t('seasons.plans')}>

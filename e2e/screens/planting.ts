@@ -21,7 +21,17 @@ const getPlanParams = async (db: Db) => ({
   planId: await findId(db, 'seasonPlan', eq(seasonPlans.targetBags, 450)),
 });
 
+const createSectionCase = (section: 'batches' | 'nursery'): Omit<ScreenCase, 'name'> => ({
+  route: 'Tabs',
+  params: { screen: 'Farm' },
+  prepare: (phone, t) => phone.tapButton(t(`farm.sections.${section}`), 'radio'),
+});
+
 export const plantingScreens: ScreenCase[] = [
+  { name: 'batches', ...createSectionCase('batches') },
+  { name: 'batches-empty', farm: 'empty', ...createSectionCase('batches') },
+  { name: 'nursery', ...createSectionCase('nursery') },
+  { name: 'nursery-empty', farm: 'empty', ...createSectionCase('nursery') },
   { name: 'batch-active', route: 'Batch', params: createBatchParams('Yellow pepper') },
   { name: 'batch-planning', route: 'Batch', params: createBatchParams('Scotch bonnet') },
   { name: 'batch-completed', route: 'Batch', params: createBatchParams('Tomato, first crop') },

@@ -46,7 +46,7 @@ export function BatchPlantsSection({ batch }: { batch: BatchSummary }): ReactNod
       <Section
         title={t('batches.plants')}
         action={{
-          label: t('common.seeAll'),
+          label: t('batches.allPlants'),
           onPress: () => navigation.navigate('BatchPlants', { batchId: batch.id }),
         }}
       >

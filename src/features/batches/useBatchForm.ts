@@ -3,12 +3,13 @@ import { useWatch } from 'react-hook-form';
 
 import { useValidatedForm, type ValidatedForm } from '@/components/forms';
 import type { BatchFormContext } from '@/db/queries/batches';
+import { listCrops } from '@/db/queries/crops';
 import { suggestBatchDates } from '@/domain/growth';
 import { toInputText } from '@/domain/numbers';
 import { NO_PHOTO_CHANGES, type PhotoChanges } from '@/domain/photos';
 import { countUnbatchedBags } from '@/domain/seasons';
 import { useToday } from '@/hooks/useClock';
-import { useRecord } from '@/hooks/useRecord';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { CalendarDate } from '@/types/records';
 
 import { useBatchNameSuggestion } from './useBatchNameSuggestion';
@@ -66,7 +67,8 @@ export function useBatchForm(
   );
 
   const { control, setValue, clearErrors } = form;
-  const selectedCrop = useRecord('crop', useWatch({ control, name: 'cropId' }));
+  const cropId = useWatch({ control, name: 'cropId' });
+  const selectedCrop = useDatabaseQuery(listCrops).data?.find(({ id }) => id === cropId);
   const suggestedName =
     selectedCrop && !batch && !isNameTyped ? suggestName(selectedCrop.name, plan?.season) : null;
   useEffect(() => {

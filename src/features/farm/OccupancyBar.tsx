@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { SegmentedBar } from '@/components/common';
-import type { Occupancy } from '@/domain/bagGrid';
+import { Legend, SegmentedBar } from '@/components/common';
+import type { Occupancy, StageCounts } from '@/domain/bagGrid';
 import { STAGES } from '@/domain/plants';
+import { useFormatters } from '@/hooks/useFormatters';
 import { STAGE_COLORS } from '@/theme/colors';
 
 /** The filled part is the share of planted bags, divided by the stages of their plants. */
@@ -14,4 +16,17 @@ export function OccupancyBar({ occupancy }: { occupancy: Occupancy }): ReactNode
     color: STAGE_COLORS[stage],
   }));
   return <SegmentedBar segments={segments} total={bagCount} />;
+}
+
+/** Names the colours of the bars. */
+export function StageLegend({ stageCounts }: { stageCounts: StageCounts }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const entries = STAGES.flatMap((stage) => {
+    const plantCount = stageCounts[stage];
+    if (!plantCount) return [];
+    const label = `${t(`common.stages.${stage}`)} ${formatNumber(plantCount)}`;
+    return { label, color: STAGE_COLORS[stage] };
+  });
+  return <Legend entries={entries} />;
 }

@@ -19,6 +19,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatTunnelName } from '@/i18n/formatters';
 
+import { StageLegend } from './OccupancyBar';
 import { RowActionSheet } from './RowActionSheet';
 import { RowCard } from './RowCard';
 import { TunnelOverview } from './TunnelOverview';
@@ -57,7 +58,9 @@ function TunnelDetail({ tunnel, rows }: TunnelLayout): ReactNode {
           <>
             <TunnelOverview tunnel={tunnel} />
             {rows.length > 0 && (
-              <Section title={t('farm.rows.title')} action={!tunnel.deleted && addRowsAction} />
+              <Section title={t('farm.rows.title')} action={!tunnel.deleted && addRowsAction}>
+                <StageLegend stageCounts={tunnel.stageCounts} />
+              </Section>
             )}
           </>
         }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, type ListRowProps } from '@/components/common';
 import { CropPicture } from '@/components/drawings';
-import { HEALTH_APPEARANCE, STAGE_ICONS } from '@/components/records';
+import { HEALTH_APPEARANCE, STAGE_ICONS, SyncMark } from '@/components/records';
 import type { SearchMatch } from '@/db/queries/search';
 import { isLiving } from '@/domain/plants';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -73,5 +73,7 @@ function useRowProps(match: SearchMatch): ListRowProps {
 }
 
 export function SearchMatchRow({ match }: { match: SearchMatch }): ReactNode {
-  return <ListRow {...useRowProps(match)} />;
+  // A picking is several records, so it has no sync state of its own.
+  const syncMark = match.type !== 'harvest' && <SyncMark recordId={match.id} />;
+  return <ListRow {...useRowProps(match)} trailing={syncMark} hasChevron />;
 }

@@ -24,7 +24,7 @@ interface BagCellProps {
 // Hundreds of cells are mounted at once, and static styles cost less than class names.
 const styles = StyleSheet.create({
   surface: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 14 },
-  empty: { borderWidth: 1, borderStyle: 'dashed' },
+  empty: { borderWidth: 1, borderStyle: 'dashed', opacity: 0.7 },
   careMark: { position: 'absolute', top: 0, right: 0, borderRadius: 9 },
 });
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { EmptyState, QueryScreen, Screen, SegmentedControl } from '@/components/common';
 import { getTunnelLayout, type TunnelLayout } from '@/db/queries/bagGrid';
 import type { GridBag, GridRow } from '@/domain/bagGrid';
+import { NoEntryBadge } from '@/features/safety';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -59,7 +60,10 @@ function TunnelGrid({
           value={colorField}
           onChange={setColorField}
         />
-        <GridLegend coloring={coloring} bags={bags} />
+        <View className="items-center gap-1.5">
+          <NoEntryBadge target={{ targetType: 'tunnel', targetId: tunnel.id }} />
+          <GridLegend coloring={coloring} bags={bags} />
+        </View>
       </View>
       <BagGrid
         tunnelCode={tunnel.code}

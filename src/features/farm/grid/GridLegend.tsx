@@ -16,7 +16,7 @@ interface GridLegendProps {
 export const GridLegend = memo(function GridLegend({ coloring, bags }: GridLegendProps): ReactNode {
   const { formatNumber } = useFormatters();
   return (
-    <View className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
+    <View className="w-full flex-row flex-wrap justify-center gap-x-3 gap-y-1">
       {listLegendEntries(coloring, bags).map(
         ({ key, label, icon, color, backgroundColor, plantCount }) => (
           <View key={key} className="max-w-full flex-row items-center gap-1">

@@ -56,7 +56,11 @@ export function SelectionBar({ tunnel, bags, selection }: SelectionBarProps): Re
         <Text aria-live="polite" variant="heading" className="flex-1">
           {describeSelection(t, tunnel.code, [firstBag, ...otherBags])}
         </Text>
-        <TextButton label={t('common.clear')} onPress={clearSelection} className="justify-end" />
+        <TextButton
+          label={t('farm.select.clear')}
+          onPress={clearSelection}
+          className="justify-end"
+        />
       </View>
       {otherBags.length === 0 && <BagContents bag={firstBag} />}
       {range.length > selectedBags.length && (

@@ -99,6 +99,23 @@ test('a selection of empty bags offers to plant them', async () => {
   expect(await screen.findByRole('button', { name: 'Plant 4 empty bags' })).toBeOnTheScreen();
 });
 
+test('Replant fills the gaps of a row with the same batch', async () => {
+  await phone.write(changePlants, [batch.plantIds[0]], { type: 'setHealth', health: 'dead' });
+  await openGrid({ rowId: tunnel.rowIds[0] });
+  await pressButton('More actions');
+  await pressButton('Replant 1 gap');
+  await pressButton('Plant bags');
+  await pressButton('Batch', 'radio');
+  expect(await screen.findByLabelText('T1-R1-B01 · Red pepper')).toBeOnTheScreen();
+});
+
+test('a selected bag opens its plant', async () => {
+  await openGrid();
+  await pressBag('T1-R2-B03');
+  await pressButton('Open T1-R2-B03-1');
+  expect(await screen.findByRole('heading', { name: 'T1-R2-B03-1' })).toBeOnTheScreen();
+});
+
 test('a bag with two plants links to both', async () => {
   const bagId = tunnel.bagIds[8];
   await phone.write(plantBags, {

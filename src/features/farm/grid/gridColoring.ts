@@ -39,7 +39,7 @@ const BATCH_ICONS: IconName[] = [
   'heart',
   'hexagon',
 ];
-const ICON_TEXT_RATIO = 0.3;
+const ICON_TEXT_RATIO = 0.38;
 const CELL_BACKGROUND_RATIO = 0.78;
 
 function listCategories(

@@ -1,13 +1,15 @@
-import { and, inArray, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, between, eq, isNotNull, max, min, ne, sql } from 'drizzle-orm';
 
 import { groupBy, indexById } from '@/domain/collections';
 import { addDays, toCalendarDate } from '@/domain/dates';
 import { buildTriggeredTask, type TaskData, type TaskTarget } from '@/domain/tasks';
+import type { CalendarDate } from '@/types/records';
 
-import { batches, plants, taskRules, type Plant, type TaskRule } from '../schema';
-import { isNotDeleted } from '../sql';
+import { batches, plants, taskRules, tunnels, type Plant, type TaskRule } from '../schema';
+import { isLivingPlant, isNotDeleted } from '../sql';
 import type { Db } from '../types';
 import { listRecordsByIds } from './records';
+import { selectTunnelId } from './taskLocations';
 import { isActiveRule } from './taskRules';
 
 type Planting = Pick<Plant, 'batchId' | 'tunnelId' | 'plantedOn'>;
@@ -18,19 +20,20 @@ export interface DayTriggerTask {
   tunnelIds: (string | null)[];
 }
 
-/** Lists, oldest first, when each batch was first planted in each tunnel where it still grows. */
+/**
+ * Lists, oldest first, when each batch was first planted in each tunnel where it still grows.
+ * It probes an index per batch and tunnel, where a `group by` would read every plant.
+ */
 function listBatchPlantings(db: Db): Promise<Planting[]> {
-  const plantedOn = sql<string>`min(${plants.plantedOn})`;
-  const currentBatchIds = db
-    .select({ id: batches.id })
-    .from(batches)
-    .where(and(ne(batches.status, 'completed'), isNotDeleted(batches)));
+  const isInPair = and(eq(plants.batchId, batches.id), eq(plants.tunnelId, tunnels.id));
+  const plantedOn = sql<CalendarDate>`(
+    select min(${plants.plantedOn}) from ${plants} where ${isInPair} and ${isNotDeleted(plants)})`;
+  const isGrowing = sql`exists (select 1 from ${plants} where ${isInPair} and ${isLivingPlant})`;
   return db
-    .select({ batchId: plants.batchId, tunnelId: plants.tunnelId, plantedOn })
-    .from(plants)
-    .where(and(inArray(plants.batchId, currentBatchIds), isNotDeleted(plants)))
-    .groupBy(plants.batchId, plants.tunnelId)
-    .having(sql`count(${plants.endedOn}) < count(*)`)
+    .select({ batchId: batches.id, tunnelId: tunnels.id, plantedOn })
+    .from(batches)
+    .innerJoin(tunnels, between(tunnels.id, selectTunnelId(db, min), selectTunnelId(db, max)))
+    .where(and(ne(batches.status, 'completed'), isNotDeleted(batches), isGrowing))
     .orderBy(plantedOn);
 }
 

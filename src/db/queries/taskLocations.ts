@@ -22,19 +22,21 @@ interface BatchLocation extends Pick<Batch, 'id' | 'name'> {
   tunnelId: string | null;
 }
 
+/** The lowest or highest tunnel id among the plants of a `batches` row, from one index entry. */
+export function selectTunnelId(db: Db, aggregate: typeof min): SQL<string | null> {
+  return sql`${db
+    .select({ tunnelId: aggregate(plants.tunnelId) })
+    .from(plants)
+    .where(and(eq(plants.batchId, batches.id), isNotDeleted(plants)))}`;
+}
+
 async function listBatchLocations(db: Db, batchIds: string[]): Promise<BatchLocation[]> {
-  // As separate subqueries, min and max each read one index entry instead of every plant.
-  const selectTunnelId = (aggregate: typeof min): SQL<string | null> =>
-    sql`${db
-      .select({ tunnelId: aggregate(plants.tunnelId) })
-      .from(plants)
-      .where(and(eq(plants.batchId, batches.id), isNotDeleted(plants)))}`;
   const rows = await db
     .select({
       id: batches.id,
       name: batches.name,
-      firstTunnelId: selectTunnelId(min),
-      lastTunnelId: selectTunnelId(max),
+      firstTunnelId: selectTunnelId(db, min),
+      lastTunnelId: selectTunnelId(db, max),
     })
     .from(batches)
     .where(isInList(batches.id, batchIds));

@@ -46,11 +46,13 @@ export interface CalendarPage {
 
 type DayMark = Pick<TaskGroup, 'dueDate' | 'type'>;
 
-function matchesFilter({ type, tunnelId }: TaskFilter): SQL | undefined {
-  return and(
-    type === null ? undefined : eq(tasks.type, type),
-    tunnelId === null ? undefined : isTaskOfTunnel(tunnelId),
-  );
+function isDueIn({ startDate, endDate }: DateRange): SQL {
+  return between(tasks.dueDate, startDate, endDate);
+}
+
+function applyFilter({ type, tunnelId }: TaskFilter, ...conditions: SQL[]): SQL | undefined {
+  const condition = and(...conditions, type === null ? undefined : eq(tasks.type, type));
+  return tunnelId === null ? condition : isTaskOfTunnel(tunnelId, condition);
 }
 
 /** Lists the tasks that repeats and days-after-planting rules will create in `range`. */
@@ -63,7 +65,7 @@ async function listProjectedGroups(
   if (range.endDate <= today) return [];
   const series = await listTaskGroups(
     db,
-    and(isOpenTask, ne(tasks.repeat, 'none'), matchesFilter(filter)),
+    applyFilter(filter, isOpenTask, ne(tasks.repeat, 'none')),
   );
   const triggered = (await listPendingDayTasks(db))
     .filter(({ tunnelIds }) => filter.tunnelId === null || tunnelIds.includes(filter.tunnelId))
@@ -82,22 +84,26 @@ async function listProjectedGroups(
 }
 
 /** Probes the index once per day and type, so the cost does not depend on the number of tasks. */
-function listStoredMarks(db: Db, range: DateRange, filter: TaskFilter): Promise<DayMark[]> {
+function listFarmMarks(db: Db, range: DateRange, types: readonly TaskType[]): Promise<DayMark[]> {
   const dueDate = sql<CalendarDate>`dates.value`;
   const type = sql<TaskType>`types.value`;
-  const isMatch = and(
-    eq(tasks.dueDate, dueDate),
-    eq(tasks.type, type),
-    isNotDeleted(tasks),
-    matchesFilter(filter),
-  );
+  const isMatch = and(eq(tasks.dueDate, dueDate), eq(tasks.type, type), isNotDeleted(tasks));
   return db
     .select({ dueDate, type })
     .from(
       sql`json_each(${JSON.stringify(listDates(range))}) as dates,
-        json_each(${JSON.stringify(TASK_TYPES)}) as types`,
+        json_each(${JSON.stringify(types)}) as types`,
     )
     .where(sql`exists (select 1 from ${tasks} where ${isMatch})`);
+}
+
+function listStoredMarks(db: Db, range: DateRange, filter: TaskFilter): Promise<DayMark[]> {
+  if (filter.tunnelId === null)
+    return listFarmMarks(db, range, filter.type === null ? TASK_TYPES : [filter.type]);
+  return db
+    .selectDistinct({ dueDate: tasks.dueDate, type: tasks.type })
+    .from(tasks)
+    .where(applyFilter(filter, isDueIn(range), isNotDeleted(tasks)));
 }
 
 export async function getCalendarPage(db: Db, request: CalendarRequest): Promise<CalendarPage> {
@@ -108,7 +114,7 @@ export async function getCalendarPage(db: Db, request: CalendarRequest): Promise
     date,
     TASK_TYPES.filter((type) => dayMarks.some((mark) => mark.type === type)),
   ]);
-  const isSelected = and(eq(tasks.dueDate, selectedDate), matchesFilter(filter));
+  const isSelected = applyFilter(filter, eq(tasks.dueDate, selectedDate));
   return {
     typesByDate: Object.fromEntries(typeEntries),
     agenda: await buildTaskCards(db, [
@@ -124,9 +130,8 @@ export async function listUpcomingGroups(
   range: DateRange,
   today: CalendarDate,
 ): Promise<TaskGroup[]> {
-  const isInRange = between(tasks.dueDate, range.startDate, range.endDate);
   return [
-    ...(await listTaskGroups(db, and(isOpenTask, isInRange))),
+    ...(await listTaskGroups(db, and(isOpenTask, isDueIn(range)))),
     ...(await listProjectedGroups(db, range, today, NO_TASK_FILTER)),
   ];
 }

@@ -1,4 +1,4 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Target } from '@/types/records';
 
@@ -29,23 +29,32 @@ export async function isTargetEnded(db: Db, target: Target): Promise<boolean> {
   return rows.length > 0;
 }
 
-/** Matches the tasks of a batch and of its plants. */
-export function isTaskOfBatch(batchId: string): SQL {
-  return sql`(${tasks.targetId} = ${batchId} or ${tasks.batchId} = ${batchId})`;
+/** Names the indexes, because SQLite would otherwise read the open tasks of the whole farm. */
+function matchEither(condition: SQL | undefined, byTarget: SQL, byBatch: SQL): SQL {
+  return sql`${tasks}.rowid in (
+    select rowid from ${tasks} indexed by tasks_by_target where ${and(byTarget, condition)}
+    union all
+    select rowid from ${tasks} indexed by tasks_by_batch where ${and(byBatch, condition)})`;
+}
+
+/** Matches the tasks of a batch and of its plants that meet `condition`. */
+export function isTaskOfBatch(batchId: string, condition: SQL | undefined): SQL {
+  return matchEither(condition, eq(tasks.targetId, batchId), eq(tasks.batchId, batchId));
 }
 
 /**
- * Matches the tasks of a tunnel, of the batches planted in it and of its plants. The plant tasks
- * of a rule match by their batch, because they share one card and are completed together.
+ * Matches the tasks of a tunnel, of the batches planted in it and of its plants that meet
+ * `condition`. The plant tasks of a rule match by their batch, because they share one card.
  */
-export function isTaskOfTunnel(tunnelId: string): SQL {
+export function isTaskOfTunnel(tunnelId: string, condition: SQL | undefined): SQL {
   const isInTunnel = sql`${plants.tunnelId} = ${tunnelId} and ${isNotDeleted(plants)}`;
   const batchIds = sql`
     select ${batches.id} from ${batches}
     where exists (select 1 from ${plants} where ${plants.batchId} = ${batches.id} and ${isInTunnel})`;
-  return sql`(
-    ${tasks.targetId} in (select ${tunnelId} union all ${batchIds})
-    or (${tasks.batchId} in (${batchIds})
-      and (${tasks.ruleId} is not null or exists (
-        select 1 from ${plants} where ${plants.id} = ${tasks.targetId} and ${isInTunnel}))))`;
+  return matchEither(
+    condition,
+    sql`${tasks.targetId} in (select ${tunnelId} union all ${batchIds})`,
+    sql`${tasks.batchId} in (${batchIds}) and (${tasks.ruleId} is not null or exists (
+      select 1 from ${plants} where ${plants.id} = ${tasks.targetId} and ${isInTunnel}))`,
+  );
 }

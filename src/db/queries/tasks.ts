@@ -77,9 +77,10 @@ export async function findTargetTasks(
 ): Promise<TargetTasks | null> {
   if (await isTargetEnded(db, target)) return null;
   const { targetType, targetId } = target;
-  const isOfTarget = targetType === 'tunnel' ? isTaskOfTunnel(targetId) : isTaskOfBatch(targetId);
+  const isTaskOfTarget = targetType === 'tunnel' ? isTaskOfTunnel : isTaskOfBatch;
+  const groups = await listTaskGroups(db, isTaskOfTarget(targetId, isOpenTask), limit);
   return {
-    cards: await buildTaskCards(db, await listTaskGroups(db, and(isOpenTask, isOfTarget), limit)),
+    cards: await buildTaskCards(db, groups),
     ruleCount: await countTaskRules(db, targetId),
   };
 }

@@ -608,8 +608,8 @@ CREATE TABLE `tasks` (
 --> statement-breakpoint
 CREATE INDEX `tasks_by_status` ON `tasks` (`status`,`deleted`,`due_date`,`rule_id`,`batch_id`,`repeat`);--> statement-breakpoint
 CREATE INDEX `tasks_by_due_date` ON `tasks` (`due_date`,`type`);--> statement-breakpoint
-CREATE INDEX `tasks_by_target` ON `tasks` (`target_id`,`status`,`deleted`);--> statement-breakpoint
-CREATE INDEX `tasks_by_batch` ON `tasks` (`batch_id`,`status`,`deleted`);--> statement-breakpoint
+CREATE INDEX `tasks_by_target` ON `tasks` (`target_id`,`status`,`due_date`);--> statement-breakpoint
+CREATE INDEX `tasks_by_batch` ON `tasks` (`batch_id`,`status`,`due_date`);--> statement-breakpoint
 CREATE INDEX `tasks_by_series` ON `tasks` (`series_id`,`status`,`deleted`);--> statement-breakpoint
 CREATE INDEX `tasks_by_done_at` ON `tasks` (`done_at`);--> statement-breakpoint
 CREATE TABLE `fertigation_recipes` (

@@ -53,6 +53,11 @@ export const plantsScreens: ScreenCase[] = [
     name: 'photo-viewer',
     prepare: (phone, t) => phone.tapButton(t('photos.position', { number: 1, total: 2 })),
   },
+  {
+    name: 'plant-sprayed',
+    route: 'Plant',
+    params: createPlantParams(eq(plants.code, 'T3-R1-B01-2')),
+  },
   { name: 'plant-dead', route: 'Plant', params: createPlantParams(eq(plants.health, 'dead')) },
   {
     name: 'plant-read-only',

@@ -11,6 +11,8 @@ import { listPhotos } from './photos';
 import { listMeasurements } from './plantDetail';
 import { getRecord } from './records';
 
+const MIN_LATEST_ENTRY_COUNT = 3;
+
 /** `date` is set for a record that can be dated before `at`, the instant it was entered. */
 type TimelineEvent = { at: Instant; date?: CalendarDate } & (
   | StageEvent
@@ -87,8 +89,13 @@ export async function listTimelineEntries(
   return entries.filter((entry) => filter === 'all' || entry.kind === filter).slice(0, limit);
 }
 
-/** Lists the newest entry of each kind, so that daily fertigation cannot hide an issue. */
+/** Lists the first few entries and the newest of each kind, so that daily logs hide no issue. */
 export async function listLatestTimelineEntries(db: Db, plantId: string): Promise<TimelineEntry[]> {
-  const entriesByKind = groupBy(await listEntries(db, plantId, 1), (entry) => entry.kind);
-  return [...entriesByKind.values()].map(([newest]) => newest);
+  const entries = await listEntries(db, plantId, 1);
+  const newestEntries = [...groupBy(entries, (entry) => entry.kind).values()].map(
+    ([newest]) => newest,
+  );
+  return entries.filter(
+    (entry, index) => index < MIN_LATEST_ENTRY_COUNT || newestEntries.includes(entry),
+  );
 }

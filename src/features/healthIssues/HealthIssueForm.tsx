@@ -99,6 +99,7 @@ export function HealthIssueForm({
         <FormChoiceField
           control={control}
           name="health"
+          variant="chips"
           label={t('healthIssues.form.health')}
           options={[
             { value: 'unchanged', label: t('healthIssues.form.unchanged') },

@@ -22,17 +22,19 @@ export function LabelSheetCard({ sheet: { type, labels } }: { sheet: LabelSheet 
           <Text variant="label" color="primary">
             {t('labels.pageCount', { count: countLabelPages(type, labels.length) })}
           </Text>
-          {labels.length > 1 && (
-            <Text variant="caption" color="muted">
-              {t('labels.range', { first: firstLabel.code, last: lastLabel.code })}
-            </Text>
-          )}
         </View>
         <LabelPreview type={type} id={firstLabel.id} code={firstLabel.code} size={96} />
       </View>
-      <Text variant="caption" color="muted">
-        {t(`labels.hints.${type}`)}
-      </Text>
+      <View>
+        {labels.length > 1 && (
+          <Text variant="label">
+            {t('labels.range', { first: firstLabel.code, last: lastLabel.code })}
+          </Text>
+        )}
+        <Text variant="caption" color="muted">
+          {t(`labels.hints.${type}`)}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -59,7 +59,7 @@ export function LabelsScreen({ route, navigation }: ScreenProps<'Labels'>): Reac
                   message={t('labels.empty.message')}
                   action={{
                     label: t('labels.empty.action'),
-                    onPress: () => navigation.popTo('Tunnel', { tunnelId }),
+                    onPress: () => navigation.navigate('AddRows', { tunnelId }),
                   }}
                 />
               )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, PickerSheet, Screen, type Action } from '@/components/common';
-import { CameraPermissionGate, PlantPickerSheet, STAGE_ICONS } from '@/components/records';
+import { CameraPermissionGate, STAGE_ICONS } from '@/components/records';
 import type { ScanResult } from '@/db/queries/scanResults';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -18,7 +18,6 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactNode {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const isWorkerMode = useIsWorkerMode();
-  const searchSheet = useDisclosure();
   const sharedBagSheet = useDisclosure();
   const [shownResult, setShownResult] = useState<ScanResult>();
   const openPlant = (plantId: string): void => navigation.navigate('Plant', { plantId });
@@ -39,22 +38,22 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactNode {
   const searchAction: Action = {
     icon: 'magnify',
     label: t('labels.scan.search'),
-    onPress: isWorkerMode ? searchSheet.onOpen : () => navigation.navigate('Search'),
+    onPress: () => navigation.navigate('Search'),
   };
-  const isSheetOpen = searchSheet.isOpen || sharedBagSheet.isOpen;
 
   return (
     <Screen title={t('labels.scan.title')}>
       <CameraPermissionGate alternative={searchAction}>
         <View className="mx-4 flex-1 overflow-hidden rounded-3xl bg-viewer">
-          {isFocused && <Viewfinder onCodeScanned={isSheetOpen ? undefined : handleScan} />}
+          {isFocused && (
+            <Viewfinder onCodeScanned={sharedBagSheet.isOpen ? undefined : handleScan} />
+          )}
         </View>
         <View className="gap-3 p-4">
           {shownResult && <ScanMessage result={shownResult} />}
           <Button variant="secondary" {...searchAction} />
         </View>
       </CameraPermissionGate>
-      {isWorkerMode && <PlantPickerSheet {...searchSheet} onChange={openPlant} />}
       <PickerSheet
         {...sharedBagSheet}
         title={t('labels.scan.whichPlant')}

@@ -5,7 +5,7 @@ import { encodeLabel } from '@/domain/labels';
 import { buildPlantedTunnel, buildTunnel } from '@dev/testing/builders';
 import { FakeDevice } from '@dev/testing/fakeDevice';
 import { buildSpray } from '@dev/testing/inputBuilders';
-import { pressButton, renderApp } from '@dev/testing/renderApp';
+import { fillField, pressButton, renderApp } from '@dev/testing/renderApp';
 import { createTestPhone } from '@dev/testing/testPhone';
 
 let phone;
@@ -66,6 +66,18 @@ test('a bag with two plants asks which to open', async () => {
   expect(await findHeading('T2-R1-B01-2')).toBeOnTheScreen();
 });
 
+test('a tunnel label opens the tunnel', async () => {
+  await renderApp(phone, { route: 'Scan' });
+  await scanLabel('tunnel', farm.tunnelId);
+  expect(await screen.findByText('Row 1')).toBeOnTheScreen();
+});
+
+test('a row label opens the bag grid with the row selected', async () => {
+  await renderApp(phone, { route: 'Scan' });
+  await scanLabel('row', farm.rowIds[0]);
+  expect(await screen.findByRole('button', { name: 'Next stage' })).toBeOnTheScreen();
+});
+
 test('an empty bag gets a plain message', async () => {
   const { bagIds } = await phone.write(buildTunnel, { name: 'T2' });
   await renderApp(phone, { route: 'Scan' });
@@ -91,6 +103,7 @@ test('a worker without the camera finds a plant by its code', async () => {
   device.permissions.camera = 'blocked';
   await renderApp(phone, { route: 'Scan', device, session: { isWorkerMode: true } });
   await pressButton('Search by code');
+  await fillField('Search', 't1 r1 b3');
   await pressButton('T1-R1-B03-1');
   expect(await findHeading('T1-R1-B03-1')).toBeOnTheScreen();
 });

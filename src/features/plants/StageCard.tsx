@@ -72,7 +72,9 @@ export function StageCard({ plant, crop }: StageCardProps): ReactNode {
   const { t } = useTranslation();
   const ageText = useAgeText({ plant, crop });
   return (
-    <View className="gap-2.5 rounded-[20px] bg-primaryContainer px-4 py-3.5">
+    <View
+      className={`gap-2.5 rounded-[20px] px-4 py-3.5 ${isLiving(plant) ? 'bg-primaryContainer' : 'bg-input'}`}
+    >
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           {crop && (

@@ -25,10 +25,10 @@ export function ActionSheet({ isOpen, onClose, title, actions }: ActionSheetProp
     <Sheet isOpen={isOpen} onClose={onClose} onHidden={onHidden} title={title}>
       <View>
         {actions.map(
-          (action) =>
+          (action, index) =>
             action && (
               <ListRow
-                key={action.label}
+                key={index}
                 variant="plain"
                 icon={action.icon}
                 tone={action.tone}

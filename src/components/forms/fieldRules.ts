@@ -91,6 +91,20 @@ export function parseNumberField(
   return storedValue;
 }
 
+/** Returns the stored value of a field that is being typed, or `null` while it is not valid. */
+export function readTypedNumber(
+  t: Translate,
+  input: string,
+  options?: NumberOptions,
+): number | null {
+  try {
+    return parseNumberField(t, input, options);
+  } catch (error) {
+    if (error instanceof FieldError) return null;
+    throw error;
+  }
+}
+
 export function createFieldRules(t: Translate, today: CalendarDate): FieldRules {
   function requireValue<Value>(
     value: Value | null,

@@ -1,11 +1,12 @@
-import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 
-import { normalizeCode } from '@/domain/codes';
+import { isLiving } from '@/domain/plants';
 import type { BatchStatus } from '@/types/records';
 
 import { batches, crops, plants, tunnels, type Batch, type Plant, type Tunnel } from '../schema';
-import { containsText, isLivingPlant, isNotDeleted } from '../sql';
+import { isInList, isLivingPlant, isNotDeleted } from '../sql';
 import type { Db } from '../types';
+import { listPlantAndBagMatches } from './plantSearch';
 
 const MAX_PLANT_OPTIONS = 50;
 
@@ -37,21 +38,22 @@ export function listBatchOptions(db: Db, statuses: BatchStatus[]): Promise<Batch
     .orderBy(desc(eq(batches.status, 'active')), desc(batches.createdAt));
 }
 
-/** Lists the first living plants whose code contains `searchText`. */
-export function listPlantOptions(
+/** Lists the first living plants that match `searchText`, or any when it is blank. */
+export async function listPlantOptions(
   db: Db,
   searchText: string,
 ): Promise<Pick<Plant, 'id' | 'code' | 'stage'>[]> {
-  const code = normalizeCode(searchText);
-  const paddedCode = code.replace(/\bB(\d)\b/, 'B0$1');
-  return db
-    .select({ id: plants.id, code: plants.code, stage: plants.stage })
-    .from(plants)
-    .where(
-      and(
-        isLivingPlant,
-        or(containsText(plants.code, code), containsText(plants.code, paddedCode)),
-      ),
-    )
-    .limit(MAX_PLANT_OPTIONS);
+  if (searchText.trim() === '') {
+    const tunnelIds = (await listTunnelOptions(db)).map((tunnel) => tunnel.id);
+    return db
+      .select({ id: plants.id, code: plants.code, stage: plants.stage })
+      .from(plants)
+      .where(and(isInList(plants.tunnelId, tunnelIds), isLivingPlant))
+      .limit(MAX_PLANT_OPTIONS);
+  }
+  const matches = await listPlantAndBagMatches(db, searchText, {
+    limit: MAX_PLANT_OPTIONS,
+    isPlantsOnly: true,
+  });
+  return matches.filter((match) => match.type === 'plant').filter(isLiving);
 }

@@ -2,16 +2,10 @@ import type { PermissionState } from '../permissions';
 
 interface PermissionResponse {
   status: string;
-  granted: boolean;
   canAskAgain: boolean;
 }
 
-export function toPermissionState({
-  status,
-  granted,
-  canAskAgain,
-}: PermissionResponse): PermissionState {
-  if (granted) return 'granted';
-  if (status === 'undetermined') return 'undetermined';
+export function toPermissionState({ status, canAskAgain }: PermissionResponse): PermissionState {
+  if (status === 'granted' || status === 'undetermined') return status;
   return canAskAgain ? 'denied' : 'blocked';
 }

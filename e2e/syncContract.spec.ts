@@ -44,7 +44,7 @@ for (const [serverName, connect] of Object.entries(SERVERS)) {
     let buyer: PushedRecord;
 
     const pushRecord = async (deviceId: string, record: PushedRecord) =>
-      (await transport.push({ deviceId, records: [record] })).results[0]!;
+      (await transport.push(deviceId, JSON.stringify([record]))).results[0]!;
     const pushEdit = (deviceId: string, fields: Partial<PushedRecord>) =>
       pushRecord(deviceId, { ...buyer, data: { name: 'Kamal' }, ...fields });
     const pullRecords = async (since?: string) =>
@@ -63,10 +63,10 @@ for (const [serverName, connect] of Object.entries(SERVERS)) {
     });
 
     test('a repeated push writes nothing', async () => {
-      const { results, cursor, previousCursor } = await transport.push({
-        deviceId: DEVICE_A,
-        records: [buyer],
-      });
+      const { results, cursor, previousCursor } = await transport.push(
+        DEVICE_A,
+        JSON.stringify([buyer]),
+      );
       expect({ results, cursor }).toEqual({
         results: [{ id: buyer.id, status: 'accepted' }],
         cursor: previousCursor,
@@ -177,10 +177,10 @@ for (const [serverName, connect] of Object.entries(SERVERS)) {
     };
     for (const [cause, fields] of Object.entries(INVALID_FIELDS)) {
       test(`${cause} rejects only its record`, async () => {
-        const { results } = await transport.push({
-          deviceId: DEVICE_A,
-          records: [buildBuyer(fields), buildBuyer()],
-        });
+        const { results } = await transport.push(
+          DEVICE_A,
+          JSON.stringify([buildBuyer(fields), buildBuyer()]),
+        );
         expect(results.map((result) => result.status)).toEqual(['rejected', 'accepted']);
       });
     }

@@ -34,8 +34,13 @@ export function listDataKeys(type: RecordType): string[] {
     .filter((key) => !(key in recordColumns));
 }
 
-function encodeRows(rows: readonly RowValues[], keys: readonly string[]): string {
-  return JSON.stringify(rows.map((row) => keys.map((key) => row[key] ?? null)));
+/**
+ * Returns a subquery whose `value` is each row as an array in the order of `keys`. The offset keeps
+ * SQLite from flattening it, which would decode the row again for every column.
+ */
+function selectRows(rows: readonly RowValues[], keys: readonly string[]): SQL {
+  const json = JSON.stringify(rows.map((row) => keys.map((key) => row[key] ?? null)));
+  return sql`(select jsonb(value) as value from json_each(${json}) limit -1 offset 0)`;
 }
 
 function buildAssignments(type: RecordType, expressions: Record<string, SQL | undefined>): SQL {
@@ -60,7 +65,7 @@ export async function upsertRows(
   );
   await db.run(sql`
     insert into ${recordTables[type]} (${names})
-    select ${values} from json_each(${encodeRows(rows, keys)}) where true
+    select ${values} from ${selectRows(rows, keys)} where true
     on conflict (id) do update set ${buildAssignments(type, { ...incoming, ...onConflict.set })}
     where ${onConflict.where ?? sql`true`}`);
 }
@@ -84,7 +89,7 @@ export async function updateRows(
     );
     await db.run(sql`
       update ${table} set ${buildAssignments(type, { ...incoming, ...assignments })}
-      from json_each(${encodeRows(sameShapeRows, keys)}) as incoming
+      from ${selectRows(sameShapeRows, keys)} as incoming
       where ${table.id} = incoming.value ->> 0`);
   }
 }

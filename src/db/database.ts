@@ -9,6 +9,9 @@ import { syncState } from './schema';
 import { createTransaction } from './transaction';
 import type { Command, Db } from './types';
 
+/** Ids are random, so a bulk write touches many index pages. Cache and log hold 16 MB of them. */
+const PRAGMAS = ['journal_mode = wal', 'cache_size = -16000', 'wal_autocheckpoint = 4000'];
+
 const READ_TABLE_PATTERN = /\b(?:from|join)\s+"(\w+)"/gi;
 const WRITTEN_TABLE_PATTERN = /^\s*(?:insert(?: or \w+)? into|update|delete from)\s+"(\w+)"/gi;
 
@@ -36,7 +39,7 @@ export class FarmDatabase {
   static async open(options: DatabaseOptions): Promise<FarmDatabase> {
     const { connection, farmId, ids } = options;
     const database = new FarmDatabase(options);
-    await connection.execute('pragma journal_mode = wal');
+    for (const pragma of PRAGMAS) await connection.execute(`pragma ${pragma}`);
     await database.write(async ({ db }) => {
       await applyMigrations(connection);
       await db.insert(syncState).values({ farmId, deviceId: ids.createId() }).onConflictDoNothing();

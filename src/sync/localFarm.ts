@@ -25,7 +25,7 @@ export interface LocalFarm {
   synchronize(onProgress?: (pulledCount: number) => void): Promise<void>;
 }
 
-function getDatabaseName(accountId: string): string {
+export function getDatabaseName(accountId: string): string {
   return `farm-${accountId}.db`;
 }
 

@@ -48,18 +48,18 @@ export async function pushPage(
   transport: SyncTransport,
   pageSize: AdaptivePageSize,
 ): Promise<boolean> {
-  const { sequences, records } = await database.read((db) => getQueuePage(db, pageSize.value));
+  const { sequences, recordsJson } = await database.read((db) => getQueuePage(db, pageSize.value));
   if (sequences.length === 0) return false;
   const { deviceId } = await database.read(getSyncState);
 
   try {
-    const response = await transport.push({ deviceId, records });
+    const response = await transport.push(deviceId, recordsJson);
     await database.write((transaction) => applyPushResponse(transaction, sequences, response));
     pageSize.recordSuccess();
   } catch (error) {
-    pageSize.recordFailure(error, records.length);
+    pageSize.recordFailure(error, sequences.length);
     if (!(error instanceof ApiError && error.isRejection)) throw error;
-    const canSplitPage = error.status === 413 && records.length > 1;
+    const canSplitPage = error.status === 413 && sequences.length > 1;
     if (!canSplitPage) await database.write(({ db }) => rejectQueueEntries(db, sequences, error));
   }
   return true;

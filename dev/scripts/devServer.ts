@@ -9,6 +9,7 @@ const STARTUP_TIMEOUT_MS = 120_000;
 
 export interface DevServer {
   url: string;
+  pid: number | undefined;
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
@@ -65,7 +66,7 @@ export async function startDevServer({
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (child.exitCode === null && Date.now() < deadline) {
     const response = await fetch(`${url}/readyz`).catch(() => null);
-    if (response?.ok) return { url, stop };
+    if (response?.ok) return { url, pid: child.pid, stop };
     await sleep(100);
   }
   await stop();

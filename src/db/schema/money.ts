@@ -19,7 +19,7 @@ export const expenses = sqliteTable(
   },
   (table) => [
     index('expenses_by_date').on(table.date),
-    index('expenses_by_batch').on(table.batchId),
+    index('expenses_by_link').on(table.batchId, table.tunnelId, table.date),
     index('expenses_by_stock_lot').on(table.stockLotId),
   ],
 );
@@ -49,7 +49,14 @@ export const workerPayments = sqliteTable(
     tunnelId: text('tunnel_id'),
   },
   (table) => [
-    index('worker_payments_by_worker').on(table.workerId, table.date),
+    index('worker_payments_by_worker').on(
+      table.workerId,
+      table.deleted,
+      table.date,
+      table.earnedCents,
+      table.amountCents,
+    ),
+    index('worker_payments_by_link').on(table.batchId, table.tunnelId, table.date),
     index('worker_payments_by_date').on(table.date),
   ],
 );

@@ -1,3 +1,14 @@
 import type { Feature } from '@/components/extensions';
 
-export const analyticsFeature: Feature = {};
+import { AnalyticsScreen } from './AnalyticsScreen';
+import { AnalyticsTile } from './AnalyticsTile';
+import { BatchProfitScreen } from './BatchProfitScreen';
+import { BatchProfitSection } from './BatchProfitSection';
+
+export const analyticsFeature: Feature = {
+  ownerScreens: { Analytics: AnalyticsScreen, BatchProfit: BatchProfitScreen },
+  slots: {
+    moneyTiles: [{ order: 60, Component: AnalyticsTile }],
+    batchSections: [{ order: 25, Component: BatchProfitSection }],
+  },
+};

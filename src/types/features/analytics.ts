@@ -1,5 +1,6 @@
 export type AnalyticsRoutes = {
   Analytics: undefined;
+  BatchProfit: { batchId: string };
 };
 
 export type AnalyticsErrorCode = never;

@@ -1,3 +1,10 @@
-export type LaborRoutes = Record<never, never>;
+import type { WorkerPaymentType } from '../records';
 
-export type LaborErrorCode = never;
+export type LaborRoutes = {
+  Workers: undefined;
+  Worker: { workerId: string };
+  WorkerForm: { workerId?: string } | undefined;
+  WorkerPaymentForm: { workerId: string; paymentId?: string; type?: WorkerPaymentType };
+};
+
+export type LaborErrorCode = 'labor.errors.halfDays';

@@ -150,7 +150,7 @@ CREATE TABLE `expenses` (
 );
 --> statement-breakpoint
 CREATE INDEX `expenses_by_date` ON `expenses` (`date`);--> statement-breakpoint
-CREATE INDEX `expenses_by_batch` ON `expenses` (`batch_id`);--> statement-breakpoint
+CREATE INDEX `expenses_by_link` ON `expenses` (`batch_id`,`tunnel_id`,`date`);--> statement-breakpoint
 CREATE INDEX `expenses_by_stock_lot` ON `expenses` (`stock_lot_id`);--> statement-breakpoint
 CREATE TABLE `loan_repayments` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -210,7 +210,8 @@ CREATE TABLE `worker_payments` (
 	`tunnel_id` text
 );
 --> statement-breakpoint
-CREATE INDEX `worker_payments_by_worker` ON `worker_payments` (`worker_id`,`date`);--> statement-breakpoint
+CREATE INDEX `worker_payments_by_worker` ON `worker_payments` (`worker_id`,`deleted`,`date`,`earned_cents`,`amount_cents`);--> statement-breakpoint
+CREATE INDEX `worker_payments_by_link` ON `worker_payments` (`batch_id`,`tunnel_id`,`date`);--> statement-breakpoint
 CREATE INDEX `worker_payments_by_date` ON `worker_payments` (`date`);--> statement-breakpoint
 CREATE TABLE `workers` (
 	`id` text PRIMARY KEY NOT NULL,

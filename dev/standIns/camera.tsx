@@ -44,7 +44,11 @@ function CameraPreview({ ref, onReady, onCodeScanned }: CameraPreviewProps): Rea
           action={(data) => onCodeScanned(String(data.get('code')))}
           style={{ position: 'absolute', top: 8, left: 16, zIndex: 1 }}
         >
-          <input name="code" aria-label="QR code content" placeholder="QR code content" />
+          <label
+            style={{ background: 'white', color: 'black', padding: 4, font: '12px sans-serif' }}
+          >
+            QR code content <input name="code" style={{ background: 'white' }} />
+          </label>
         </form>
       )}
     </div>

@@ -3,7 +3,8 @@ import { RuleError } from '@/domain/ruleError';
 import type { Instant, RecordType } from '@/types/records';
 
 import { listRecordsByIds } from './queries/records';
-import type { StoredRecord } from './recordTables';
+import { recordTables, type StoredRecord } from './recordTables';
+import { isInList } from './sql';
 import { completeTransaction } from './transaction';
 import type { Command, Transaction } from './types';
 
@@ -26,11 +27,12 @@ async function getUpdatedAtById(
 ): Promise<Map<string, Instant>> {
   const updatedAtById = new Map<string, Instant>();
   for (const [type, group] of groupBy(records, (record) => record.type)) {
-    const rows = await listRecordsByIds(
-      db,
-      type,
-      group.map((record) => record.id),
-    );
+    const table = recordTables[type];
+    const ids = group.map((record) => record.id);
+    const rows = await db
+      .select({ id: table.id, updatedAt: table.updatedAt })
+      .from(table)
+      .where(isInList(table.id, ids));
     rows.forEach((row) => updatedAtById.set(row.id, row.updatedAt));
   }
   return updatedAtById;

@@ -86,6 +86,16 @@ export const STAGE_COLORS = {
   completed: '#8A9590',
 };
 
+/** The calendar's dots, in the hue of each task type's icon. */
+export const TASK_TYPE_COLORS = {
+  watering: '#3B8BEB',
+  fertilizing: '#A55FE0',
+  pruning: '#2E9E5B',
+  pestControl: '#E0492F',
+  harvesting: '#F0A024',
+  other: '#8A9590',
+};
+
 /** Pairs of foreground and background with a contrast of at least 4.5:1. */
 export const TONES = {
   neutral: { foreground: 'muted', background: 'input' },

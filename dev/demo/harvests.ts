@@ -37,7 +37,7 @@ const HARVEST_PLANS: HarvestPlan[] = [
     intervalDays: 3,
     buyerKeys: ['trader', 'grocer', 'hotel'],
   },
-  // T3 is sprayed yesterday and today.
+  // The running spray in T3 can be dated yesterday or today.
   {
     batchKey: 'redPepper',
     kgPerPlant: 1.2,

@@ -62,7 +62,7 @@ const MARKETS = [
 ];
 
 export function roundPrice(rupees: number): number {
-  return Math.round(rupees / 5) * 5;
+  return Math.round(rupees / 10) * 10;
 }
 
 /** Returns rupees per kg, with a random daily variation. */

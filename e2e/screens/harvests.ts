@@ -57,6 +57,12 @@ export const harvestsScreens: ScreenCase[] = [
       await phone.tapButton(t('harvests.save'));
     },
   },
+  {
+    name: 'batch-yield',
+    route: 'Batch',
+    params: (db) => getBatchParams(db, 'Red pepper'),
+    prepare: (phone, t) => phone.getButton(t('harvests.log')).scrollIntoViewIfNeeded(),
+  },
   { name: 'unpriced-harvests', route: 'UnpricedHarvests' },
   { name: 'sales', route: 'Sales' },
   {

@@ -22,7 +22,7 @@ export function GradeLineFields({ control, index }: GradeLineFieldsProps): React
   const { t } = useTranslation();
   const { currencySymbol, formatMoney } = useFormatters();
   const isWorkerMode = useIsWorkerMode();
-  const line = parseDraftLine(useWatch({ control, name: `lines.${index}` }));
+  const line = parseDraftLine(t, useWatch({ control, name: `lines.${index}` }));
   const revenueCents = calculateLineRevenue(line);
   const gradeName = t(`common.grades.${line.grade}`);
   const { icon, tone } = GRADE_APPEARANCES[line.grade];

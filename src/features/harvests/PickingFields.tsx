@@ -52,12 +52,15 @@ export function PickingFields({ form, isNew }: { form: HarvestForm; isNew: boole
 
   return (
     <>
-      <FormBatchPicker
-        control={control}
-        name="batchId"
-        hint={hasTunnelChoice ? undefined : tunnelName}
-        onPicked={prefillFromBatch}
-      />
+      <FieldRow>
+        <FormBatchPicker
+          control={control}
+          name="batchId"
+          hint={hasTunnelChoice ? undefined : tunnelName}
+          onPicked={prefillFromBatch}
+        />
+        <FormDateField control={control} name="date" label={t('common.date')} />
+      </FieldRow>
       {hasTunnelChoice && (
         <RecordPicker
           {...tunnelField}
@@ -66,10 +69,7 @@ export function PickingFields({ form, isNew }: { form: HarvestForm; isNew: boole
           fallbackLabel={tunnelName}
         />
       )}
-      <FieldRow>
-        <FormBuyerPicker control={control} name="buyerId" isOptional />
-        <FormDateField control={control} name="date" label={t('common.date')} />
-      </FieldRow>
+      <FormBuyerPicker control={control} name="buyerId" isOptional />
     </>
   );
 }

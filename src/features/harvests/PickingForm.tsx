@@ -33,7 +33,9 @@ export function PickingForm({ pickingId, defaultValues }: PickingFormProps): Rea
   const [batchId, lines] = useWatch({ control, name: ['batchId', 'lines'] });
   const isNew = pickingId === undefined;
 
-  const { marketableGrams, revenueCents } = sumHarvestLines(lines.map(parseDraftLine));
+  const { marketableGrams, revenueCents } = sumHarvestLines(
+    lines.map((line) => parseDraftLine(t, line)),
+  );
   const summary = joinParts(
     marketableGrams > 0 && formatKilograms(marketableGrams),
     revenueCents > 0 &&

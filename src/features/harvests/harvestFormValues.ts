@@ -1,11 +1,17 @@
-import type { FieldRuleMap, FieldRules, ValidatedForm } from '@/components/forms';
+import {
+  readTypedNumber,
+  type FieldRuleMap,
+  type FieldRules,
+  type ValidatedForm,
+} from '@/components/forms';
 import type { HarvestDefaults } from '@/db/queries/harvestDefaults';
 import type { Picking } from '@/db/queries/harvests';
 import { toTimeOfDay, type TimeOfDay } from '@/domain/dates';
 import { GRADES, MAX_LINE_KG, MAX_PRICE_PER_KG, type HarvestLine } from '@/domain/harvests';
-import { parseNumber, toInputText, toScaledInteger } from '@/domain/numbers';
+import { toInputText } from '@/domain/numbers';
 import { NO_PHOTO_CHANGES, type PhotoChanges } from '@/domain/photos';
 import { CENTS_PER_UNIT, GRAMS_PER_KG } from '@/domain/units';
+import type { Translate } from '@/i18n';
 import type { CalendarDate, Grade } from '@/types/records';
 
 const WEIGHT_OPTIONS = { scale: GRAMS_PER_KG, max: MAX_LINE_KG };
@@ -116,27 +122,15 @@ export function toHarvestLine({
   };
 }
 
-function parseDraftNumber(
-  text: string,
-  { scale, max }: { scale: number; max: number },
-): number | null {
-  const parsed = parseNumber(text);
-  return parsed.status === 'valid' && parsed.value <= max
-    ? toScaledInteger(parsed.value, scale)
-    : null;
-}
-
 /** Reads a line for the live totals. Invalid text counts as blank until validation reports it. */
-export function parseDraftLine({
-  grade,
-  marketable,
-  waste,
-  price,
-}: LineFields<string>): HarvestLine {
+export function parseDraftLine(
+  t: Translate,
+  { grade, marketable, waste, price }: LineFields<string>,
+): HarvestLine {
   return toHarvestLine({
     grade,
-    marketable: parseDraftNumber(marketable, WEIGHT_OPTIONS),
-    waste: parseDraftNumber(waste, WEIGHT_OPTIONS),
-    price: parseDraftNumber(price, PRICE_OPTIONS),
+    marketable: readTypedNumber(t, marketable, WEIGHT_OPTIONS),
+    waste: readTypedNumber(t, waste, WEIGHT_OPTIONS),
+    price: readTypedNumber(t, price, PRICE_OPTIONS),
   });
 }

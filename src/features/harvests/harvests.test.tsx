@@ -60,3 +60,15 @@ test('the weekly yield counts from Monday', async () => {
   await pressButton('More', 'tab');
   expect(await screen.findByText('412 kg this week')).toBeOnTheScreen();
 });
+
+test('Today shows the weekly yield', async () => {
+  await createPicking({ lines: [{ kg: 412 }] });
+  await renderApp(phone);
+  expect(await screen.findByText('412 kg picked this week')).toBeOnTheScreen();
+});
+
+test('a batch shows its grade mix', async () => {
+  await createPicking({ lines: [{ grade: 'premium', kg: 25 }, { kg: 75 }] });
+  await renderApp(phone, { route: 'Batch', params: { batchId } });
+  expect(await screen.findByText('Premium 25%')).toBeOnTheScreen();
+});

@@ -10,7 +10,6 @@ import { HarvestsTile, WeeklyYieldCaption } from './WeeklyYield';
 export { GradeMix } from './GradeMix';
 export { NoHarvestsState } from './NoHarvestsState';
 export { PickingList } from './PickingList';
-export { PickingRow } from './PickingRow';
 export { RevenueCard } from './RevenueCard';
 export { UnpricedBanner } from './UnpricedBanner';
 export { useRevenueText } from './useRevenueText';

@@ -5,17 +5,14 @@ import type { HarvestTotals } from '@/domain/harvests';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsWorkerMode } from '@/hooks/useStore';
 
-/** Returns the figure of a list row, marked while a price is missing. Worker mode has none. */
+/** Returns a list row's revenue, a warning while a price is missing, or nothing in worker mode. */
 export function useRevenueText({
   revenueCents,
   unpricedGrams,
 }: HarvestTotals): Pick<ListRowProps, 'value' | 'valueColor'> {
   const { t } = useTranslation();
-  const amount = useFormatters().formatMoney(revenueCents);
+  const { formatMoney } = useFormatters();
   if (useIsWorkerMode()) return {};
-  if (unpricedGrams === 0) return { value: amount };
-  return {
-    value: revenueCents > 0 ? t('harvests.partlyPriced', { amount }) : t('harvests.noPrice'),
-    valueColor: 'warning',
-  };
+  if (unpricedGrams > 0) return { value: t('harvests.noPrice'), valueColor: 'warning' };
+  return { value: formatMoney(revenueCents) };
 }

@@ -17,7 +17,7 @@ export function TopBuyersCard({ buyers }: { buyers: readonly BuyerSales[] }): Re
   if (!topBuyer) return null;
   return (
     <ChartCard title={t('sales.topBuyers')}>
-      <View>
+      <View className="gap-1.5">
         {buyers.map(({ buyerId, buyerName, marketableGrams, revenueCents }) => (
           <RankedBar
             key={buyerId}

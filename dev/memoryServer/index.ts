@@ -1,17 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
-import type { AuthResponse, Credentials } from '@/api/auth';
 import type { Clock } from '@/services/clock';
 import type { LiveSocketOptions, ServerConnection } from '@/services/network';
+import type { PushRequest } from '@/types/sync';
 
-import { MemoryFarm } from './farm';
+import { MemoryAccounts, type MemorySession } from './accounts';
+import type { MemoryFarm } from './farm';
+import { createProblem, type Reply } from './reply';
 
-export interface Reply {
-  status: number;
-  body?: unknown;
-}
+export { createProblem, type Reply };
 
 /** Stands between a phone and the server, to delay, drop, repeat or replace an exchange. */
 export type Interceptor = (
@@ -19,32 +16,19 @@ export type Interceptor = (
   forward: () => Promise<Reply>,
 ) => Promise<Reply>;
 
-interface MemoryAccount extends Credentials {
-  accountId: string;
-  farmId: string;
-  farm: MemoryFarm;
-}
-
-export function createProblem(status: number, code: string): Reply {
-  return { status, body: { title: code, status, code, detail: code } };
-}
-
 /** A sync server in memory. The contract suite holds it to the behaviour of the Go server. */
 export class MemoryServer {
-  private readonly accountsByEmail = new Map<string, MemoryAccount>();
-  private readonly accountsByAccessToken = new Map<string, MemoryAccount>();
-  private readonly accountsByRefreshToken = new Map<string, MemoryAccount>();
-  private readonly sockets = new Map<LiveSocketOptions, MemoryAccount | undefined>();
+  private readonly accounts: MemoryAccounts;
+  private readonly sockets = new Map<LiveSocketOptions, MemorySession | undefined>();
 
-  constructor(private readonly clock: Clock = { now: Date.now }) {}
+  constructor(clock: Clock = { now: Date.now }) {
+    this.accounts = new MemoryAccounts(clock);
+  }
 
   connect(intercept: Interceptor = (_request, forward) => forward()): ServerConnection {
     return {
       baseUrl: 'memory://server',
-      openLiveSocket: (socket) => {
-        this.sockets.set(socket, this.accountsByAccessToken.get(socket.accessToken));
-        return () => this.sockets.delete(socket);
-      },
+      openLiveSocket: (socket) => this.openSocket(socket),
       adapter: async (config) => {
         const { status, body } = await intercept(config, () => this.handleRequest(config));
         const data = config.responseType === 'arraybuffer' ? body : JSON.stringify(body);
@@ -57,96 +41,101 @@ export class MemoryServer {
   }
 
   getFarm(email: string): MemoryFarm {
-    const account = this.accountsByEmail.get(email);
-    if (!account) throw new Error(`No account has the email ${email}`);
-    return account.farm;
+    return this.accounts.getAccount(email).farm;
+  }
+
+  /** Returns the code that the Go server would have mailed. */
+  findResetCode(email: string): string | undefined {
+    return this.accounts.getAccount(email).reset?.code;
   }
 
   expireAccessTokens(): void {
-    this.accountsByAccessToken.clear();
+    this.accounts.expireAccessTokens();
   }
 
   endSessions(): void {
-    this.accountsByAccessToken.clear();
-    this.accountsByRefreshToken.clear();
+    this.accounts.endSessions(() => true);
+    this.closeSockets();
   }
 
-  private issueTokens(status: number, account: MemoryAccount): Reply {
-    const { accountId, farmId } = account;
-    const body: AuthResponse = {
-      accountId,
-      farmId,
-      accessToken: randomUUID(),
-      refreshToken: randomUUID(),
-    };
-    this.accountsByAccessToken.set(body.accessToken, account);
-    this.accountsByRefreshToken.set(body.refreshToken, account);
-    return { status, body };
+  closeSockets(shouldClose: (session?: MemorySession) => boolean = () => true): void {
+    for (const [socket, session] of this.sockets) {
+      if (!shouldClose(session)) continue;
+      this.sockets.delete(socket);
+      socket.onClose();
+    }
   }
 
-  private handleAuthRequest(
-    url: string,
-    { email, password, refreshToken }: Credentials & AuthResponse,
-  ): Reply {
-    const account =
-      this.accountsByEmail.get(email) ?? this.accountsByRefreshToken.get(refreshToken);
+  private openSocket(socket: LiveSocketOptions): () => void {
+    const session = this.accounts.findSession(socket.accessToken);
+    this.sockets.set(socket, session);
+    // A WebSocket emits no event before its constructor returns.
+    void Promise.resolve().then(() => {
+      if (!session) this.closeSockets((socketSession) => !socketSession);
+      else if (this.sockets.has(socket)) socket.onOpen();
+    });
+    return () => this.sockets.delete(socket);
+  }
+
+  private async handleRequest(request: InternalAxiosRequestConfig): Promise<Reply> {
+    const reply = this.routePublicRequest(request) ?? (await this.routePrivateRequest(request));
+    this.closeSockets((session) => Boolean(session?.isEnded));
+    return reply;
+  }
+
+  private routePublicRequest({ url, data }: InternalAxiosRequestConfig): Reply | undefined {
     switch (url) {
-      case '/auth/register': {
-        if (account) return createProblem(409, 'email_taken');
-        const created = {
-          email,
-          password,
-          accountId: randomUUID(),
-          farmId: randomUUID(),
-          farm: new MemoryFarm(this.clock),
-        };
-        this.accountsByEmail.set(email, created);
-        return this.issueTokens(201, created);
-      }
+      case '/auth/register':
+        return this.accounts.registerAccount(JSON.parse(data));
       case '/auth/login':
-        return account?.password === password
-          ? this.issueTokens(200, account)
-          : createProblem(401, 'invalid_credentials');
+        return this.accounts.startSession(JSON.parse(data));
       case '/auth/refresh':
-        return account ? this.issueTokens(200, account) : createProblem(401, 'unauthorized');
+        return this.accounts.refreshSession(JSON.parse(data).refreshToken);
       case '/auth/logout':
-        this.accountsByRefreshToken.delete(refreshToken);
-        return { status: 204 };
+        return this.accounts.endSession(JSON.parse(data).refreshToken);
+      case '/auth/password-reset':
+        return this.accounts.requestPasswordReset(JSON.parse(data).email);
+      case '/auth/password-reset/confirm':
+        return this.accounts.confirmPasswordReset(JSON.parse(data));
       default:
-        return createProblem(404, 'not_found');
+        return undefined;
     }
   }
 
-  private async handleRequest({
-    url = '',
-    data,
-    params,
-    headers,
-  }: InternalAxiosRequestConfig): Promise<Reply> {
-    if (url.startsWith('/auth/')) return this.handleAuthRequest(url, JSON.parse(data));
-    const account = this.accountsByAccessToken.get(
-      String(headers.Authorization).replace('Bearer ', ''),
-    );
-    if (!account) return createProblem(401, 'unauthorized');
-    const { farm } = account;
+  private async routePrivateRequest(request: InternalAxiosRequestConfig): Promise<Reply> {
+    const { url = '', data, params, headers } = request;
+    const session = this.accounts.findSession(String(headers.Authorization).replace('Bearer ', ''));
+    if (!session) return createProblem(401, 'unauthorized');
+    const { farm } = session.account;
 
-    if (url === '/sync/pull') return { status: 200, body: farm.pull(params ?? {}) };
-    if (url === '/sync/push') {
-      const body = farm.push(JSON.parse(data));
-      this.sockets.forEach((socketAccount, socket) => {
-        if (socketAccount === account && body.cursor !== body.previousCursor)
-          socket.onMessage(JSON.stringify({ cursor: body.cursor }));
-      });
-      return { status: 200, body };
+    switch (url) {
+      case '/auth/password-change':
+        return this.accounts.changePassword(session, JSON.parse(data));
+      case '/account':
+        return this.accounts.deleteAccount(session, JSON.parse(data));
+      case '/sync/pull':
+        return { status: 200, body: farm.pull(params ?? {}) };
+      case '/sync/push':
+        return this.pushRecords(farm, JSON.parse(data));
+      case '/media': {
+        const form = data as FormData;
+        const remotePath = `/media/${String(form.get('id'))}`;
+        farm.media.set(remotePath, await (form.get('file') as Blob).arrayBuffer());
+        return { status: 200, body: { remotePath } };
+      }
+      default:
+        return farm.media.has(url)
+          ? { status: 200, body: farm.media.get(url) }
+          : createProblem(404, 'not_found');
     }
-    if (url === '/media') {
-      const form = data as FormData;
-      const remotePath = `/media/${String(form.get('id'))}`;
-      farm.media.set(remotePath, await (form.get('file') as Blob).arrayBuffer());
-      return { status: 200, body: { remotePath } };
+  }
+
+  private pushRecords(farm: MemoryFarm, request: PushRequest): Reply {
+    const body = farm.push(request);
+    for (const [socket, session] of this.sockets) {
+      if (session?.account.farm === farm && body.cursor !== body.previousCursor)
+        socket.onMessage(JSON.stringify({ cursor: body.cursor }));
     }
-    return farm.media.has(url)
-      ? { status: 200, body: farm.media.get(url) }
-      : createProblem(404, 'not_found');
+    return { status: 200, body };
   }
 }

@@ -8,7 +8,12 @@ import { useContext, useEffect, type ComponentType, type ReactNode, type Ref } f
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { FeaturesContext, Slot } from '@/components/extensions';
-import { RegisterScreen, SignInScreen } from '@/features/auth';
+import {
+  ForgotPasswordScreen,
+  RegisterScreen,
+  ResetPasswordScreen,
+  SignInScreen,
+} from '@/features/auth';
 import { OnboardingScreen } from '@/features/onboarding';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector, useIsWorkerMode } from '@/hooks/useStore';
@@ -34,6 +39,8 @@ function SignedOutStack(): ReactNode {
     <Stack.Navigator screenOptions={useScreenOptions()}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Register" component={RegisterScreen} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     </Stack.Navigator>
   );
 }

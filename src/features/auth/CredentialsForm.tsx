@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField, SubmitButton, useSubmission, useValidatedForm } from '@/components/forms';
+import { SubmitButton, useSubmission, useValidatedForm } from '@/components/forms';
 
 import { createEmailRule, createPasswordRule } from './credentialRules';
+import { ForgotPasswordLink } from './ForgotPasswordLink';
+import { FormEmailField } from './FormEmailField';
+import { FormPasswordField } from './FormPasswordField';
 import { useAuthentication } from './useAuthentication';
 
 export function CredentialsForm({ isNewAccount }: { isNewAccount: boolean }): ReactNode {
@@ -19,30 +23,24 @@ export function CredentialsForm({ isNewAccount }: { isNewAccount: boolean }): Re
     // Signing in replaces the navigator, which closes this form.
     onSaved: () => undefined,
   });
+  const email = useWatch({ control: form.control, name: 'email' });
 
   return (
     <>
-      <FormTextField
+      <FormEmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
-        placeholder={t('auth.emailPlaceholder')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormTextField
+      <FormPasswordField
         control={form.control}
         name="password"
         label={t('auth.password')}
-        hint={isNewAccount ? t('auth.passwordHint') : undefined}
-        secureTextEntry
-        autoComplete={isNewAccount ? 'new-password' : 'current-password'}
+        isNewPassword={isNewAccount}
         onSubmitEditing={submission.submit}
       />
+      {!isNewAccount && <ForgotPasswordLink email={email} />}
       <SubmitButton
         submission={submission}
         label={t(isNewAccount ? 'auth.register' : 'auth.signIn')}

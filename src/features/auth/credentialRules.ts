@@ -5,6 +5,7 @@ import type { Translate } from '@/i18n';
 
 const MIN_PASSWORD_CHARACTERS = 8;
 const MAX_PASSWORD_BYTES = 72;
+const RESET_CODE_PATTERN = /^\d{8}$/;
 
 const emailSchema = Joi.string().email({ tlds: { allow: false } });
 
@@ -13,6 +14,14 @@ export function createEmailRule(t: Translate): FieldRule<string> {
     const email = input.trim().toLowerCase();
     if (emailSchema.validate(email).error) throw new FieldError(t('auth.invalidEmail'));
     return email;
+  });
+}
+
+export function createResetCodeRule(t: Translate): FieldRule<string> {
+  return createFieldRule((input: string) => {
+    const code = input.replace(/\s/g, '');
+    if (!RESET_CODE_PATTERN.test(code)) throw new FieldError(t('auth.reset.invalidCode'));
+    return code;
   });
 }
 

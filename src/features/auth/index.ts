@@ -1,2 +1,11 @@
+export { AuthFormScreen } from './AuthFormScreen';
+export { createPasswordRule } from './credentialRules';
+export { ForgotPasswordLink } from './ForgotPasswordLink';
+export { ForgotPasswordScreen } from './ForgotPasswordScreen';
+export { FormPasswordField } from './FormPasswordField';
+export { PasswordCheckScreen } from './PasswordCheckScreen';
 export { RegisterScreen } from './RegisterScreen';
+export { ResetPasswordScreen } from './ResetPasswordScreen';
 export { SignInScreen } from './SignInScreen';
+export { useAccount } from './useAccount';
+export { useAuthRequest } from './useAuthRequest';

@@ -1,3 +1,7 @@
-export type AccountRoutes = Record<never, never>;
+export type AccountRoutes = {
+  SignInAgain: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+};
 
 export type AccountErrorCode = never;

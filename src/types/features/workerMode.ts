@@ -1,3 +1,7 @@
-export type WorkerModeRoutes = Record<never, never>;
+export type WorkerModeRoutes = {
+  WorkerMode: undefined;
+  ChoosePin: undefined;
+  ResetPin: undefined;
+};
 
 export type WorkerModeErrorCode = never;

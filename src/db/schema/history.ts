@@ -14,8 +14,13 @@ export const recordVersions = sqliteTable(
     reviewed: integer('reviewed', { mode: 'boolean' }).notNull(),
   },
   (table) => [
-    index('record_versions_by_record').on(table.recordId),
-    index('record_versions_by_reviewed').on(table.reviewed),
+    index('record_versions_by_record').on(table.recordId, table.reviewed),
+    index('record_versions_by_reviewed').on(
+      table.reviewed,
+      table.updatedAt,
+      table.recordType,
+      table.deleted,
+    ),
   ],
 );
 export type RecordVersion = typeof recordVersions.$inferSelect;

@@ -6,6 +6,7 @@ import { connectToServer } from '@dev/node/services';
 
 import { SCREEN_GROUPS } from './screens';
 import { expect, test } from './support/fixtures';
+import { seedMergedFarm } from './support/mergedFarm';
 import type { Phone } from './support/phone';
 import { listScreenDefects } from './support/screenChecks';
 
@@ -55,6 +56,7 @@ for (const [groupName, groupCases] of Object.entries(SCREEN_GROUPS)) {
         farm === 'demo'
           ? await openDemoFarm(connectToServer(process.env.E2E_SERVER_URL!))
           : nodeFarm;
+      if (farm === 'merged') await seedMergedFarm(nodeFarm, credentials);
       const phone = await launchPhone();
       if (farm !== 'signedOut')
         await phone.signIn(farm === 'demo' ? DEMO_CREDENTIALS : credentials);

@@ -12,8 +12,8 @@ import type { Phone } from './phone';
 /** One screen in one state. A case must not change the demo farm, which all cases share. */
 export interface ScreenCase {
   name: string;
-  /** Defaults to the demo farm. */
-  farm?: 'demo' | 'empty' | 'signedOut';
+  /** Defaults to the demo farm. A merged farm has conflicts and merge problems. */
+  farm?: 'demo' | 'empty' | 'merged' | 'signedOut';
   route: RouteName;
   params?: object | ((db: Db) => Promise<object>);
   /** Brings the open screen into its state. `t` translates into the language that it shows. */

@@ -118,8 +118,8 @@ CREATE TABLE `record_versions` (
 	`reviewed` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `record_versions_by_record` ON `record_versions` (`record_id`);--> statement-breakpoint
-CREATE INDEX `record_versions_by_reviewed` ON `record_versions` (`reviewed`);--> statement-breakpoint
+CREATE INDEX `record_versions_by_record` ON `record_versions` (`record_id`,`reviewed`);--> statement-breakpoint
+CREATE INDEX `record_versions_by_reviewed` ON `record_versions` (`reviewed`,`updated_at`,`record_type`,`deleted`);--> statement-breakpoint
 CREATE TABLE `budgets` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,

@@ -17,6 +17,7 @@ import { isLiving } from '@/domain/plants';
 import type { Target } from '@/types/records';
 
 import type { DemoBatchKey, DemoCropKey, DemoFarm, DemoTunnelCode } from './farm';
+import { importPicture } from './pictures';
 
 const HISTORY_DAYS = 21;
 
@@ -138,12 +139,30 @@ async function replayTomatoFlowering(transaction: Transaction, demo: DemoFarm): 
   await applyPlantEffects(transaction, { enteredStage: plants.filter(isLiving), endedIds: [] });
 }
 
+async function seedScoutingTask(demo: DemoFarm): Promise<void> {
+  const photoId = await importPicture(demo, 'spottedLeaf');
+  await demo.writeOn(0, async (transaction) => {
+    const taskId = await createTask(transaction, {
+      type: 'pestControl',
+      title: 'Scout for leaf spot',
+      target: getTunnelTarget(demo, 'T1'),
+      dueDate: transaction.today,
+    });
+    await finishTasks(transaction, [taskId], {
+      status: 'done',
+      doneNote: 'A few spotted leaves near the door.',
+      photos: { addedIds: [photoId], removedIds: [] },
+    });
+  });
+}
+
 export async function seedTasks(demo: DemoFarm): Promise<void> {
   await demo.writeOn(HISTORY_DAYS, (transaction) => createPlans(transaction, demo), '06:30');
   for (let daysAgo = HISTORY_DAYS; daysAgo > 0; daysAgo -= 1)
     await demo.writeOn(daysAgo, completeDueTasks);
   await demo.writeOn(1, (transaction) => replayTomatoFlowering(transaction, demo), '16:00');
 
+  await seedScoutingTask(demo);
   const wateredTunnelIds = [demo.tunnels.T2.tunnelId, demo.tunnels.T4.tunnelId];
   await demo.writeOn(
     0,

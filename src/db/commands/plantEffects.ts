@@ -60,5 +60,5 @@ export async function applyPlantEffects(
   { enteredStage, endedIds }: PlantEvents,
 ): Promise<void> {
   await createStageTasks(transaction, enteredStage);
-  await cancelOpenTasks(transaction, isInList(tasks.targetId, endedIds));
+  if (endedIds.length > 0) await cancelOpenTasks(transaction, isInList(tasks.targetId, endedIds));
 }

@@ -37,7 +37,7 @@ function selectGroups(condition: SQL | undefined): SQL {
     group by ${tasks.status}, ${tasks.dueDate}, ${tasks.ruleId}, ${tasks.batchId}, ${ungroupedId})`;
 }
 
-/** Groups the tasks that match `condition`: open ones first, then by due date and age. */
+/** Groups the tasks that match `condition`: open ones first, then by due date and target. */
 export async function listTaskGroups(
   db: Db,
   condition: SQL | undefined,
@@ -47,7 +47,7 @@ export async function listTaskGroups(
     .select({ task: tasks, taskCount: sql<number>`task_count` })
     .from(tasks)
     .innerJoin(selectGroups(condition), sql`${tasks}.rowid = first_rowid`)
-    .orderBy(sql`${tasks.status} != 'open'`, tasks.dueDate, tasks.createdAt, sql`first_rowid`)
+    .orderBy(sql`${tasks.status} != 'open'`, tasks.dueDate, tasks.batchId, tasks.targetId, tasks.id)
     .limit(limit);
   return rows.map(({ task, taskCount }) => ({ ...task, taskCount }));
 }

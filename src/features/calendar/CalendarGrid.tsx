@@ -6,7 +6,6 @@ import { Card, IconButton, Legend, Text, TextButton } from '@/components/common'
 import type { CalendarPage } from '@/db/queries/taskSchedule';
 import { getVisibleRange, listWeeks, shiftDate, type CalendarView } from '@/domain/calendar';
 import { toCalendarMonth } from '@/domain/dates';
-import { ISO_WEEKDAYS } from '@/domain/recurrence';
 import { TASK_TYPES } from '@/domain/tasks';
 import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -29,7 +28,7 @@ export function CalendarGrid({
   onSelect,
 }: CalendarGridProps): ReactNode {
   const { t } = useTranslation();
-  const { formatMonth, formatShortWeekday } = useFormatters();
+  const { formatMonth } = useFormatters();
   const getTypeColor = useTypeColor();
   const today = useToday();
   const month = toCalendarMonth(selectedDate);
@@ -62,9 +61,9 @@ export function CalendarGrid({
         />
       </View>
       <View aria-hidden className="flex-row pb-1">
-        {ISO_WEEKDAYS.map((weekday) => (
+        {t('calendar.weekdayHeadings').split(',').map((weekday) => (
           <Text key={weekday} variant="small" color="muted" className="flex-1 text-center">
-            {formatShortWeekday(weekday)}
+            {weekday}
           </Text>
         ))}
       </View>

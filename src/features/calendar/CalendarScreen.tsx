@@ -1,27 +1,24 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { QueryView, Screen, Section, SegmentedControl } from '@/components/common';
-import { useOwnerAction } from '@/components/records';
+import { QueryView, Screen, SegmentedControl } from '@/components/common';
 import { getCalendarPage, NO_TASK_FILTER } from '@/db/queries/taskSchedule';
 import { CALENDAR_VIEWS, getVisibleRange, type CalendarView } from '@/domain/calendar';
 import { TaskList } from '@/features/tasks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useFormatters } from '@/hooks/useFormatters';
 import { usePageLimit } from '@/hooks/usePageLimit';
 import { useIsWorkerMode } from '@/hooks/useStore';
 import type { CalendarDate } from '@/types/records';
 
+import { AgendaHeading } from './AgendaHeading';
 import { CalendarFilters } from './CalendarFilters';
 import { CalendarGrid } from './CalendarGrid';
 import { EmptyAgenda } from './EmptyAgenda';
 
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatLongDate } = useFormatters();
   const navigation = useAppNavigation();
   const isWorkerMode = useIsWorkerMode();
   const today = useToday();
@@ -39,10 +36,6 @@ export function CalendarScreen(): ReactNode {
     today,
     filter,
     limit,
-  });
-  const rulesAction = useOwnerAction({
-    label: t('tasks.rules.title'),
-    onPress: () => navigation.navigate('TaskRules'),
   });
   const addTask = (): void => navigation.navigate('TaskForm', { dueDate: selectedDate });
 
@@ -84,9 +77,7 @@ export function CalendarScreen(): ReactNode {
               typesByDate={pageQuery.data?.typesByDate ?? {}}
               onSelect={(date) => setPickedDate(date === today ? null : date)}
             />
-            <View className="-mb-3 -mt-1">
-              <Section title={formatLongDate(selectedDate)} action={rulesAction} />
-            </View>
+            <AgendaHeading date={selectedDate} />
           </>
         }
         empty={

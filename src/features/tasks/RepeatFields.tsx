@@ -54,7 +54,7 @@ export function RepeatFields(): ReactNode {
       <FormChoiceField
         control={control}
         name="repeatOption"
-        variant="chips"
+        variant="select"
         label={t('tasks.form.repeat')}
         options={REPEAT_OPTIONS.map((value) => ({ value, label: t(`tasks.repeats.${value}`) }))}
       />

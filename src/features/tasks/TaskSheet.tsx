@@ -49,6 +49,7 @@ function CardSheet({ card, isOpen, onClose }: SheetStateProps & { card: TaskCard
         variant="plain"
         title={formatLocation(card)}
         subtitle={joinParts(
+          card.batchId !== null && card.location.batch?.name,
           t('tasks.dueOn', { date: formatRelativeDate(card.dueDate) }),
           card.trigger && formatTrigger(card.trigger),
           formatRecurrence(card),

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { changePlants } from '@/db/commands/plants';
 import { saveCarePlanStep, saveTaskRule } from '@/db/commands/taskRules';
@@ -19,6 +19,11 @@ beforeEach(async () => {
   target = { targetType: 'tunnel', targetId: farm.tunnelId };
 });
 
+async function selectRepeat(option) {
+  const picker = await screen.findByLabelText('Repeat');
+  await act(async () => fireEvent(picker, 'valueChange', option));
+}
+
 async function saveForm(message = 'Saved') {
   await pressButton('Save');
   await screen.findByText(message);
@@ -27,7 +32,7 @@ async function saveForm(message = 'Saved') {
 test('the form saves a task that repeats every 3 days', async () => {
   await renderApp(phone, { route: 'TaskForm' });
   await pickOption('Where', 'T1');
-  await pressButton('Every few days', 'radio');
+  await selectRepeat('interval');
   await fillField('Days between tasks', '3');
   await saveForm();
   expect(await phone.read(listOpenTasks)).toMatchObject([
@@ -37,7 +42,7 @@ test('the form saves a task that repeats every 3 days', async () => {
 
 test('the form saves a task that repeats on chosen weekdays', async () => {
   await renderApp(phone, { route: 'TaskForm', params: { target } });
-  await pressButton('Chosen weekdays', 'radio');
+  await selectRepeat('weekdays');
   await pressButton('Thu', 'checkbox');
   await pressButton('Mon', 'checkbox');
   await saveForm();
@@ -46,7 +51,7 @@ test('the form saves a task that repeats on chosen weekdays', async () => {
 
 test('chosen weekdays need at least one day', async () => {
   await renderApp(phone, { route: 'TaskForm', params: { target } });
-  await pressButton('Chosen weekdays', 'radio');
+  await selectRepeat('weekdays');
   await pressButton('Save');
   expect(await screen.findByText('Choose the days on which the task repeats.')).toBeOnTheScreen();
 });
@@ -94,7 +99,7 @@ test('the rules list shows an edited rule', async () => {
 test('a new care plan step shows on its crop', async () => {
   await renderApp(phone, { route: 'Crop', params: { cropId: farm.cropId } });
   await pressButton('Add step');
-  await pressButton('Every week', 'radio');
+  await selectRepeat('weekly');
   await saveForm();
   expect(await screen.findByText('At Flowering · Every week')).toBeOnTheScreen();
 });

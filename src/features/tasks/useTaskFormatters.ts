@@ -12,7 +12,7 @@ export interface TaskFormatters {
   formatRecurrence(recurrence: Recurrence): string | null;
   /** "At Flowering" or "Day 14" */
   formatTrigger(trigger: Trigger): string;
-  /** "T1 · Upper terrace", "T2 · Tomato · 240 plants" or "T2-R1-B07-1" */
+  /** "T1 · Upper terrace", "T2 · Tomato", "T2 · 240 plants" or "T2-R1-B07-1" */
   formatLocation(item: { location: TargetLocation; taskCount?: number }): string;
 }
 
@@ -37,13 +37,11 @@ export function useTaskFormatters(): TaskFormatters {
         ? t('tasks.atStage', { stage: t(`common.stages.${triggerStage}`) })
         : t('tasks.onDay', { day: triggerDaysAfterPlanting }),
     formatLocation({ location: { tunnel, batch, plantCode }, taskCount = 1 }) {
-      const targetName = batch
-        ? joinParts(tunnel?.code, batch.name)
-        : tunnel && formatTunnelName(tunnel);
-      return joinParts(
-        plantCode ?? targetName ?? t('tasks.targetMissing'),
-        taskCount > 1 && t('common.plantCount', { count: taskCount }),
-      );
+      if (plantCode !== null) return plantCode;
+      if (!batch) return tunnel ? formatTunnelName(tunnel) : t('tasks.targetMissing');
+      return taskCount > 1
+        ? joinParts(tunnel?.code ?? batch.name, t('common.plantCount', { count: taskCount }))
+        : joinParts(tunnel?.code, batch.name);
     },
   };
 }

@@ -122,7 +122,7 @@ test('a worker cannot edit a task', async () => {
 test('one tap completes every plant of a grouped card', async () => {
   await addPlantTasks();
   await renderApp(phone);
-  await pressButton('Mark done: Pruning · T1 · Red pepper · 4 plants');
+  await pressButton('Mark done: Pruning · T1 · 4 plants');
   await screen.findByText('Task done');
   expect(await phone.read(listOpenTasks)).toEqual([]);
 });

@@ -12,7 +12,11 @@ const getCropParams = async (db: Db) => ({
 });
 
 export const tasksScreens: ScreenCase[] = [
-  { name: 'today', route: 'Tabs', prepare: (phone, t) => phone.getText(t('common.sync.synced')).waitFor() },
+  {
+    name: 'today',
+    route: 'Tabs',
+    prepare: (phone, t) => phone.getText(t('common.sync.synced')).waitFor(),
+  },
   {
     name: 'today-tasks',
     route: 'Tabs',
@@ -48,7 +52,7 @@ export const tasksScreens: ScreenCase[] = [
     async prepare(phone, t) {
       await phone.tapButton(t('calendar.filter'));
       await phone.tapButton(t('calendar.week'), 'radio');
-await phone.tapButton(t('common.next'));
+      await phone.tapButton(t('common.next'));
     },
   },
   {
@@ -64,7 +68,9 @@ await phone.tapButton(t('common.next'));
     name: 'task-form-errors',
     route: 'TaskForm',
     async prepare(phone, t) {
-      await phone.page.getByRole('combobox', { name: t('tasks.form.repeat') }).selectOption('weekdays');
+      await phone.page
+        .getByRole('combobox', { name: t('tasks.form.repeat') })
+        .selectOption('weekdays');
       await phone.tapButton(t('common.save'));
       await phone.getText(t('tasks.errors.invalidRepeat')).scrollIntoViewIfNeeded();
     },

@@ -61,11 +61,13 @@ export function CalendarGrid({
         />
       </View>
       <View aria-hidden className="flex-row pb-1">
-        {t('calendar.weekdayHeadings').split(',').map((weekday) => (
-          <Text key={weekday} variant="small" color="muted" className="flex-1 text-center">
-            {weekday}
-          </Text>
-        ))}
+        {t('calendar.weekdayHeadings')
+          .split(',')
+          .map((weekday) => (
+            <Text key={weekday} variant="small" color="muted" className="flex-1 text-center">
+              {weekday}
+            </Text>
+          ))}
       </View>
       <View role="radiogroup" aria-label={t('common.date')}>
         {listWeeks(getVisibleRange(selectedDate, view)).map((week) => (

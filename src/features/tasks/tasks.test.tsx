@@ -20,8 +20,10 @@ beforeEach(async () => {
 });
 
 async function selectRepeat(option) {
-  const picker = await screen.findByLabelText('Repeat');
+  await pressButton('Repeat: Once');
+  const picker = (await screen.findAllByLabelText('Repeat')).at(-1);
   await act(async () => fireEvent(picker, 'valueChange', option));
+  await pressButton('Done');
 }
 
 async function saveForm(message = 'Saved') {

@@ -5,7 +5,7 @@ import { saveTaskRule } from '@/db/commands/taskRules';
 import { createTask } from '@/db/commands/tasks';
 import { listPhotos } from '@/db/queries/photos';
 import { findRecord } from '@/db/queries/records';
-import { buildPlantedTunnel } from '@dev/testing/builders';
+import { buildActiveBatch, buildPlantedTunnel, buildTunnel } from '@dev/testing/builders';
 import { buildSpray } from '@dev/testing/inputBuilders';
 import { fillField, pressButton, renderApp } from '@dev/testing/renderApp';
 import { listOpenDueDates, listOpenTasks } from '@dev/testing/taskQueries';
@@ -155,6 +155,37 @@ test('a completed pest control task offers its log with the target filled in', a
   await pressButton(/^Mark done/);
   await pressButton('Log spray');
   expect(await screen.findByRole('button', { name: 'Applied to: T1' })).toBeOnTheScreen();
+});
+
+test('a completed harvesting task offers its log with the batch filled in', async () => {
+  const { bagIds } = await phone.write(buildTunnel, { name: 'T2' });
+  const { batchId } = await phone.write(buildActiveBatch, { name: 'Yellow pepper', bagIds });
+  await addTask({ type: 'harvesting', target: { targetType: 'batch', targetId: batchId } });
+  await renderApp(phone);
+  await pressButton(/^Mark done/);
+  await pressButton('Log harvest');
+  expect(await screen.findByRole('button', { name: 'Batch: Yellow pepper' })).toBeOnTheScreen();
+});
+
+test('a double tap on the check button leaves Undo available', async () => {
+  await addTask({ repeat: 'daily' });
+  await renderApp(phone);
+  const button = await screen.findByRole('button', { name: /^Mark done/ });
+  await act(async () => fireEvent.press(button));
+  await act(async () => fireEvent.press(button));
+  await pressButton('Undo');
+  expect(await screen.findByText('Change undone')).toBeOnTheScreen();
+});
+
+test('a task can be completed again after Undo', async () => {
+  await addTask({ repeat: 'daily' });
+  await renderApp(phone);
+  await pressButton(/^Mark done/);
+  await screen.findByText('All done');
+  await pressButton('Undo');
+  await pressButton(/^Mark done/);
+  await screen.findByText('All done');
+  expect(await phone.read(listOpenDueDates)).toEqual(['2027-01-10']);
 });
 
 test('the task of a day rule appears at midnight', async () => {

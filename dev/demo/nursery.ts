@@ -18,8 +18,8 @@ interface DemoSowing {
 /** `startDay` and `endDay` count from the first day of the next season. */
 const NEXT_SEASON_PLANS = [
   { cropKey: 'saladCucumber', targetBags: 300, startDay: 10, endDay: 105 },
-  { cropKey: 'bellPepper', targetBags: 600, startDay: 30, endDay: 180 },
-  { cropKey: 'lettuce', targetBags: 240, startDay: 110, endDay: 165 },
+  { cropKey: 'bellPepper', targetBags: 240, startDay: 30, endDay: 180 },
+  { cropKey: 'lettuce', targetBags: 180, startDay: 110, endDay: 165 },
 ] as const;
 
 function seedSowing(

@@ -60,7 +60,7 @@ export function BatchPlantsSection({ batch }: { batch: BatchSummary }): ReactNod
               value: formatNumber(batch.needsCareCount),
               color: batch.needsCareCount > 0 ? 'warning' : 'text',
             },
-            { label: t('common.health.dead'), value: formatNumber(batch.deadCount) },
+            { label: t('batches.dead'), value: formatNumber(batch.deadCount) },
           ]}
         />
         {batch.livingCount > 0 && (

@@ -53,7 +53,7 @@ function BatchView({ batch }: { batch: BatchDetail }): ReactNode {
 
   return (
     <Screen
-      title={t('common.batch')}
+      title={t('batches.title')}
       actions={[
         isEditable && links.edit,
         isEditable && {
@@ -103,7 +103,7 @@ export function BatchScreen({ route }: ScreenProps<'Batch'>): ReactNode {
   const { t } = useTranslation();
   const detailQuery = useDatabaseQuery(getBatchDetail, route.params.batchId);
   return (
-    <QueryScreen title={t('common.batch')} query={detailQuery}>
+    <QueryScreen title={t('batches.title')} query={detailQuery}>
       {(batch) => <BatchView batch={batch} />}
     </QueryScreen>
   );

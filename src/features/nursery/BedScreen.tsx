@@ -25,14 +25,14 @@ import { SowingRow } from './SowingRow';
 
 function BedOverview({ bed }: { bed: BedSummary }): ReactNode {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
+  const { formatNumber, formatPercent } = useFormatters();
   const { capacity, seedlingCount, sowings } = bed;
   const ratio = seedlingCount / capacity;
   return (
     <>
       <SummaryCard
-        label={t('nursery.bed.inBed')}
-        value={t('nursery.seedlingCount', { count: seedlingCount })}
+        label={t('nursery.sowing.remaining')}
+        value={formatNumber(seedlingCount)}
         caption={t('nursery.bed.roomFor', { capacity })}
         trailing={
           <ProgressRing isOnGradient size={68} ratio={ratio} label={formatPercent(ratio)} />

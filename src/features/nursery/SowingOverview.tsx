@@ -15,6 +15,20 @@ import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinParts } from '@/i18n/formatters';
 
+export function SowingHeading({ sowing }: { sowing: Sowing }): ReactNode {
+ const { t } = useTranslation();
+ const { formatDate } = useFormatters();
+ return (<CropHeading
+        recordId={sowing.id}
+        illustration={sowing.crop?.illustration}
+        title={sowing.crop?.name ?? t('nursery.sowing.title')}
+        subtitle={joinParts(
+          sowing.bed?.name,
+          t('nursery.sowing.sownOn', { date: formatDate(sowing.sownDate) }),
+        )}
+      />);
+}
+
 export function SowingOverview({ sowing }: { sowing: Sowing }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatNumber, formatPercent } = useFormatters();
@@ -25,15 +39,7 @@ export function SowingOverview({ sowing }: { sowing: Sowing }): ReactNode {
 
   return (
     <>
-      <CropHeading
-        recordId={sowing.id}
-        illustration={sowing.crop?.illustration}
-        title={sowing.crop?.name ?? t('nursery.sowing.title')}
-        subtitle={joinParts(
-          sowing.bed?.name,
-          t('nursery.sowing.sownOn', { date: formatDate(sowing.sownDate) }),
-        )}
-      />
+      <SowingHeading sowing={sowing} />
       <SummaryCard
         label={t('nursery.sowing.remaining')}
         value={formatNumber(remainingCount)}

@@ -29,6 +29,8 @@ import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
+import { SowingHeading } from './SowingOverview';
+
 const NEW_BATCH = 'new';
 
 function TransplantForm({ sowing, openBatches, onlyTunnelId }: TransplantContext): ReactNode {
@@ -89,6 +91,7 @@ function TransplantForm({ sowing, openBatches, onlyTunnelId }: TransplantContext
         availablePlantCount={Math.min(typedCount, remainingCount)}
         submission={submission}
       >
+        <SowingHeading sowing={sowing} />
         <FormNumberField
           control={control}
           name="seedlingCount"

@@ -15,7 +15,6 @@ import {
 } from '@/components/common';
 import { CropHeading } from '@/components/records/CropHeading';
 import { getSeasonPlanDetail, type SeasonPlanSummary } from '@/db/queries/seasonPlans';
-import { countUnbatchedBags } from '@/domain/seasons';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -25,7 +24,7 @@ import { formatSeasonName } from './formatSeasonName';
 
 function PlanOverview({ plan }: { plan: SeasonPlanSummary }): ReactNode {
   const { t } = useTranslation();
-  const { formatDateRange, formatPercent } = useFormatters();
+  const { formatDateRange, formatNumber, formatPercent } = useFormatters();
   const { batchedBags, targetBags } = plan;
   const ratio = batchedBags / targetBags;
   return (
@@ -37,8 +36,8 @@ function PlanOverview({ plan }: { plan: SeasonPlanSummary }): ReactNode {
         subtitle={formatDateRange(plan)}
       />
       <SummaryCard
-        label={t('seasons.unbatched')}
-        value={t('common.bagCount', { count: countUnbatchedBags(plan) })}
+        label={t('seasons.targetBags')}
+        value={formatNumber(targetBags)}
         caption={t('seasons.batchedBags', { batchedBags, targetBags })}
         trailing={
           <ProgressRing isOnGradient size={68} ratio={ratio} label={formatPercent(ratio)} />

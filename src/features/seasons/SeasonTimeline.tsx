@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Legend, OptionalPressable, Text } from '@/components/common';
 import type { SeasonPlanSummary } from '@/db/queries/seasonPlans';
@@ -12,8 +12,9 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useTheme } from '@/hooks/useTheme';
 import type { CalendarDate } from '@/types/records';
 
-/** Three labels fit on a 320 dp screen in Tamil. */
-const MAX_MONTH_LABELS = 3;
+/** The width in dp of the longest short month name, and of the margins around the track. */
+const MONTH_LABEL_WIDTH = 52;
+const TRACK_MARGIN_WIDTH = 62;
 
 function toPercentage(ratio: number): `${number}%` {
   return `${ratio * 100}%`;
@@ -34,7 +35,9 @@ export function SeasonTimeline({ season, plans }: SeasonTimelineProps): ReactNod
   const getOffset = (date: CalendarDate): number => calculateTimelineOffset(timeline, date);
   const todayOffset = getOffset(useToday());
   const showsToday = todayOffset >= 0 && todayOffset < 1;
-  const labelStep = Math.ceil(timeline.monthStarts.length / MAX_MONTH_LABELS);
+  const { width, fontScale } = useWindowDimensions();
+  const maxLabelCount = Math.floor((width - TRACK_MARGIN_WIDTH) / (MONTH_LABEL_WIDTH * fontScale));
+  const labelStep = Math.ceil(timeline.monthStarts.length / maxLabelCount);
   const labelDates = timeline.monthStarts.filter((_, index) => index % labelStep === 0);
   const labelOffsets = labelDates.map(getOffset);
 

@@ -4,16 +4,10 @@ import { formatPlantCode, formatUnplacedPlantCode } from '@/domain/codes';
 import { createRange } from '@/domain/collections';
 import { combineDateAndTime } from '@/domain/dates';
 import { deriveId } from '@/domain/ids';
-import {
-  INITIAL_STAGES,
-  isLiving,
-  MAX_PLANTS_PER_STEP,
-  type PlantingMethod,
-} from '@/domain/plants';
+import { INITIAL_STAGES, MAX_PLANTS_PER_STEP, type PlantingMethod } from '@/domain/plants';
 import { RuleError } from '@/domain/ruleError';
 import type { CalendarDate } from '@/types/records';
 
-import { getRecord } from '../queries/records';
 import { bags, plants, rows, type Bag } from '../schema';
 import { isInList, isLivingPlant, isNotDeleted } from '../sql';
 import type { Db, RecordFields, Transaction } from '../types';
@@ -162,24 +156,7 @@ export async function createUnplacedPlants(
   return createPlants(transaction, newPlants);
 }
 
-/** Puts an unplaced plant in a bag that is empty or holds its batch. Today becomes its day 0. */
-export async function placePlant(
-  transaction: Transaction,
-  plantId: string,
-  bagId: string,
-): Promise<void> {
-  const plant = await getRecord(transaction.db, 'plant', plantId);
-  await getEditableBatch(transaction.db, plant.batchId);
-  if (plant.bagId !== null || !isLiving(plant)) throw new RuleError('batches.errors.notPlaceable');
-  const [bag] = await listBagOccupancy(transaction.db, [bagId]);
-  if (!bag || (bag.livingBatchId !== null && bag.livingBatchId !== plant.batchId)) {
-    throw new RuleError('batches.errors.noEmptyBags');
-  }
-  const [location] = listLocations([bag], 1);
-  await transaction.update('plant', plantId, { ...location, plantedOn: transaction.today });
-}
-
-/** Fills the empty bags among `bagIds` with the batch's unplaced plants, and returns their ids. */
+/** Fills the empty bags among `bagIds` with the batch's unplaced plants. Today is their day 0. */
 export async function placePlants(
   transaction: Transaction,
   { batchId, plantId, bagIds, plantsPerBag = 1 }: PlacementInput,

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   ActionSheet,
   Banner,
-  Button,
   QueryScreen,
   Screen,
   ScreenContent,
@@ -75,12 +73,6 @@ function BatchView({ batch }: { batch: BatchDetail }): ReactNode {
           />
         )}
         <BatchPlantsSection batch={batch} />
-        <View className="flex-row flex-wrap gap-2">
-          <Button {...links.logApplication} variant="secondary" className="max-w-full grow" />
-          {isEditable && (
-            <Button {...links.addTask} variant="secondary" className="max-w-full grow" />
-          )}
-        </View>
         <Slot name="batchSections" batchId={batch.id} />
         <PhotoGallery ownerType="batch" ownerId={batch.id} isReadOnly={!isEditable} />
         <BatchFacts batch={batch} />
@@ -93,7 +85,13 @@ function BatchView({ batch }: { batch: BatchDetail }): ReactNode {
       <ActionSheet
         {...menu}
         title={batch.name}
-        actions={[links.assignBags, links.addUnplacedPlants, deleteAction]}
+        actions={[
+          links.logApplication,
+          links.addTask,
+          links.assignBags,
+          links.addUnplacedPlants,
+          deleteAction,
+        ]}
       />
     </Screen>
   );

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, type FormScreenProps } from '@/components/forms';
-import { parseTypedCount } from '@/components/forms/parseTypedCount';
+import { FormScreen, readTypedNumber, type FormScreenProps } from '@/components/forms';
 import { calculateBagFill } from '@/domain/batches';
 
 import type { BagSelectionValues } from './bagSelectionForm';
@@ -22,7 +21,7 @@ export function PlantingFormScreen({
   const { t } = useTranslation();
   const emptyCount = useSelectedBagCounts()?.emptyCount ?? 0;
   const input = useWatch<BagSelectionValues, 'plantsPerBag'>({ name: 'plantsPerBag' });
-  const plantsPerBag = parseTypedCount(t, input);
+  const plantsPerBag = readTypedNumber(t, input);
   const fill = plantsPerBag
     ? calculateBagFill(emptyCount, plantsPerBag, availablePlantCount)
     : null;

@@ -2,10 +2,10 @@ import {
   createFieldRule,
   FieldError,
   parseNumberField,
+  readTypedNumber,
   type FieldRuleMap,
   type FieldRules,
 } from '@/components/forms';
-import { parseTypedCount } from '@/components/forms/parseTypedCount';
 import type { BagSelection } from '@/db/queries/bagSelection';
 import { MAX_PLANTS_PER_BAG } from '@/domain/batches';
 import type { Translate } from '@/i18n';
@@ -57,7 +57,7 @@ export function buildBagSelectionRules(
     if (scope !== 'range') return null;
     const position = parseNumberField(t, input, { isPositive: true });
     if (position === null) throw new FieldError(t('validation.required'));
-    if (position < (parseTypedCount(t, firstPosition) ?? 1))
+    if (position < (readTypedNumber(t, firstPosition) ?? 1))
       throw new FieldError(t('batches.selection.reversedRange'));
     return position;
   }

@@ -1,7 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { parseTypedCount } from '@/components/forms/parseTypedCount';
+import { readTypedNumber } from '@/components/forms';
 import { countSelectedBags, type BagCounts } from '@/db/queries/bagSelection';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
@@ -16,8 +16,8 @@ export function useSelectedBagCounts(): BagCounts | undefined {
     compute: (values) =>
       toBagSelection({
         ...values,
-        firstPosition: parseTypedCount(t, values.firstPosition),
-        lastPosition: parseTypedCount(t, values.lastPosition),
+        firstPosition: readTypedNumber(t, values.firstPosition),
+        lastPosition: readTypedNumber(t, values.lastPosition),
       }),
   });
   return useDatabaseQuery(countSelectedBags, selection).data;

@@ -7,11 +7,11 @@ import {
   FormDateField,
   FormNumberField,
   FormScreen,
+  readTypedNumber,
   useBoundField,
   useSubmission,
   type BoundField,
 } from '@/components/forms';
-import { parseTypedCount } from '@/components/forms/parseTypedCount';
 import { FormBatchPicker, FormCropPicker, FormPhotoField } from '@/components/records';
 import { deleteSowing, saveSowing } from '@/db/commands/nursery';
 import { getSowingFormContext, type SowingFormContext } from '@/db/queries/nurseryForms';
@@ -50,8 +50,8 @@ function SowingForm({ title, context, bedId }: SowingFormProps): ReactNode {
   const bed = beds.find(({ id }) => id === bedField.value);
   const [sownText, lostText] = useWatch({ control, name: ['sownCount', 'lostCount'] });
   const typedCounts = {
-    sownCount: parseTypedCount(t, sownText) ?? 0,
-    lostCount: parseTypedCount(t, lostText) ?? 0,
+    sownCount: readTypedNumber(t, sownText) ?? 0,
+    lostCount: readTypedNumber(t, lostText) ?? 0,
     transplantedCount: sowing?.transplantedCount ?? 0,
   };
   const otherSowings = bed?.sowings.filter(({ id }) => id !== sowing?.id) ?? [];

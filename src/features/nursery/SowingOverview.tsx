@@ -16,17 +16,19 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { joinParts } from '@/i18n/formatters';
 
 export function SowingHeading({ sowing }: { sowing: Sowing }): ReactNode {
- const { t } = useTranslation();
- const { formatDate } = useFormatters();
- return (<CropHeading
-        recordId={sowing.id}
-        illustration={sowing.crop?.illustration}
-        title={sowing.crop?.name ?? t('nursery.sowing.title')}
-        subtitle={joinParts(
-          sowing.bed?.name,
-          t('nursery.sowing.sownOn', { date: formatDate(sowing.sownDate) }),
-        )}
-      />);
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    <CropHeading
+      recordId={sowing.id}
+      illustration={sowing.crop?.illustration}
+      title={sowing.crop?.name ?? t('nursery.sowing.title')}
+      subtitle={joinParts(
+        sowing.bed?.name,
+        t('nursery.sowing.sownOn', { date: formatDate(sowing.sownDate) }),
+      )}
+    />
+  );
 }
 
 export function SowingOverview({ sowing }: { sowing: Sowing }): ReactNode {

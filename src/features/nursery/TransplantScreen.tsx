@@ -6,11 +6,11 @@ import { QueryScreen, type PickerOption } from '@/components/common';
 import {
   FormDateField,
   FormNumberField,
+  readTypedNumber,
   useBoundField,
   useValidatedForm,
   type BoundField,
 } from '@/components/forms';
-import { parseTypedCount } from '@/components/forms/parseTypedCount';
 import { RecordPicker } from '@/components/records';
 import { transplantSeedlings } from '@/db/commands/nursery';
 import { listEmptyBagIds } from '@/db/queries/bagSelection';
@@ -67,7 +67,7 @@ function TransplantForm({ sowing, openBatches, onlyTunnelId }: TransplantContext
     },
   });
   const { control } = form;
-  const typedCount = parseTypedCount(t, useWatch({ control, name: 'seedlingCount' })) ?? 0;
+  const typedCount = readTypedNumber(t, useWatch({ control, name: 'seedlingCount' })) ?? 0;
   const batchField: BoundField<string | null> = useBoundField({ control, name: 'batchId' });
   const batchOptions: PickerOption[] = [
     ...openBatches.map((batch) => ({

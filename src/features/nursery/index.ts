@@ -17,5 +17,5 @@ export const nurseryFeature: Feature = {
     SowingForm: SowingFormScreen,
     Transplant: TransplantScreen,
   },
-  slots: { batchSections: [{ order: 60, Component: BatchSowingsSection }] },
+  slots: { batchSections: [{ order: 10, Component: BatchSowingsSection }] },
 };

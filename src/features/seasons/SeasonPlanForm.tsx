@@ -8,9 +8,9 @@ import {
   FormNumberField,
   FormScreen,
   FormTextField,
+  readTypedNumber,
   useSubmission,
 } from '@/components/forms';
-import { parseTypedCount } from '@/components/forms/parseTypedCount';
 import { FormCropPicker } from '@/components/records';
 import { deleteSeasonPlan, saveSeasonPlan } from '@/db/commands/seasonPlans';
 import { getBagCapacity } from '@/db/queries/seasonPlans';
@@ -114,7 +114,7 @@ export function SeasonPlanForm({
       {capacity && (
         <OverCapacityBanner
           farmBagCount={capacity.farmBagCount}
-          peakBags={capacity.peakBags + (parseTypedCount(t, targetBags) ?? 0)}
+          peakBags={capacity.peakBags + (readTypedNumber(t, targetBags) ?? 0)}
         />
       )}
     </FormScreen>

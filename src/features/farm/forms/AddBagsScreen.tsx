@@ -3,7 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow, QueryScreen } from '@/components/common';
-import { FormNumberField, FormScreen, useSubmission, useValidatedForm } from '@/components/forms';
+import {
+  FormNumberField,
+  FormScreen,
+  readTypedNumber,
+  useSubmission,
+  useValidatedForm,
+} from '@/components/forms';
 import { createBags } from '@/db/commands/bags';
 import { getRowDetail, type RowDetail } from '@/db/queries/rows';
 import { toInputText } from '@/domain/numbers';
@@ -12,7 +18,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDatabase } from '@/hooks/useFarm';
 
 import { CapacityNotice } from './CapacityNotice';
-import { readTypedNumber, VOLUME_INPUT } from './numberInputs';
+import { VOLUME_INPUT } from './numberInputs';
 import { RowHeading } from './RowHeading';
 
 function AddBagsForm({ row }: { row: RowDetail }): ReactNode {

@@ -3,7 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow, QueryScreen } from '@/components/common';
-import { FormNumberField, FormScreen, useSubmission, useValidatedForm } from '@/components/forms';
+import {
+  FormNumberField,
+  FormScreen,
+  readTypedNumber,
+  useSubmission,
+  useValidatedForm,
+} from '@/components/forms';
 import { createRows } from '@/db/commands/rows';
 import { getNewRowContext, type NewRowContext } from '@/db/queries/rows';
 import { toInputText } from '@/domain/numbers';
@@ -12,7 +18,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDatabase } from '@/hooks/useFarm';
 
 import { CapacityNotice } from './CapacityNotice';
-import { readTypedNumber, useLengthInput, VOLUME_INPUT } from './numberInputs';
+import { useLengthInput, VOLUME_INPUT } from './numberInputs';
 
 function AddRowsForm({ tunnel, lastRow }: NewRowContext): ReactNode {
   const { t } = useTranslation();

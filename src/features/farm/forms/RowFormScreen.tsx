@@ -3,7 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/common';
-import { FormNumberField, FormScreen, useSubmission, useValidatedForm } from '@/components/forms';
+import {
+  FormNumberField,
+  FormScreen,
+  readTypedNumber,
+  useSubmission,
+  useValidatedForm,
+} from '@/components/forms';
 import { deleteRow, setRowSpacing } from '@/db/commands/rows';
 import { getRowDetail, type RowDetail } from '@/db/queries/rows';
 import { toInputText } from '@/domain/numbers';
@@ -12,7 +18,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDatabase } from '@/hooks/useFarm';
 
 import { CapacityNotice } from './CapacityNotice';
-import { readTypedNumber, useLengthInput } from './numberInputs';
+import { useLengthInput } from './numberInputs';
 import { RowHeading } from './RowHeading';
 
 function RowForm({ row }: { row: RowDetail }): ReactNode {

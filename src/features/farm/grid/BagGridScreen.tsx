@@ -14,7 +14,7 @@ import { formatTunnelName } from '@/i18n/formatters';
 import type { RouteParams } from '@/types/routes';
 
 import { BagGrid } from './BagGrid';
-import { buildGridColoring, COLOR_FIELDS, type ColorField } from './gridColoring';
+import { COLOR_FIELDS, listAppearances, type ColorField } from './gridColoring';
 import { GridLegend } from './GridLegend';
 import { SelectionBar } from './SelectionBar';
 import { SelectSheet } from './SelectSheet';
@@ -38,7 +38,10 @@ function TunnelGrid({
   const bags = useMemo(() => rows.flatMap((row) => row.bags), [rows]);
   const selection = useBagSelection(bags, initialBags);
   const coloring = useMemo(
-    () => buildGridColoring(t, colors, colorField, tunnel.batches),
+    () => ({
+      field: colorField,
+      appearances: listAppearances(t, colors, colorField, tunnel.batches),
+    }),
     [t, colors, colorField, tunnel.batches],
   );
 

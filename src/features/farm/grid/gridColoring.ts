@@ -13,14 +13,11 @@ export const COLOR_FIELDS = ['stage', 'health', 'batchId'] as const;
 
 export type ColorField = (typeof COLOR_FIELDS)[number];
 
-interface Category {
+export interface CellAppearance {
   key: string;
   label: string;
   icon: IconName;
   color: string;
-}
-
-export interface CellAppearance extends Category {
   backgroundColor: string;
 }
 
@@ -42,49 +39,49 @@ const BATCH_ICONS: IconName[] = [
 const ICON_TEXT_RATIO = 0.38;
 const CELL_BACKGROUND_RATIO = 0.78;
 
-function listCategories(
+function tintCell(
+  colors: Colors,
+  color: string,
+): Pick<CellAppearance, 'color' | 'backgroundColor'> {
+  return {
+    color: mixColors(color, colors.text, ICON_TEXT_RATIO),
+    backgroundColor: mixColors(color, colors.background, CELL_BACKGROUND_RATIO),
+  };
+}
+
+export function listAppearances(
   t: Translate,
   colors: Colors,
   field: ColorField,
   batches: TunnelBatch[],
-): Category[] {
+): CellAppearance[] {
   switch (field) {
     case 'stage':
       return STAGES.map((stage) => ({
         key: stage,
         label: t(`common.stages.${stage}`),
         icon: STAGE_ICONS[stage],
-        color: STAGE_COLORS[stage],
+        ...tintCell(colors, STAGE_COLORS[stage]),
       }));
     case 'health':
-      return HEALTH_STATES.map((health) => ({
-        key: health,
-        label: t(`common.health.${health}`),
-        icon: HEALTH_APPEARANCE[health].icon,
-        color: colors[TONES[HEALTH_APPEARANCE[health].tone].foreground],
-      }));
+      return HEALTH_STATES.map((health) => {
+        const { icon, tone } = HEALTH_APPEARANCE[health];
+        return {
+          key: health,
+          label: t(`common.health.${health}`),
+          icon,
+          color: colors[TONES[tone].foreground],
+          backgroundColor: colors[TONES[tone].background],
+        };
+      });
     case 'batchId':
       return batches.map((batch, index) => ({
         key: batch.id,
         label: batch.name ?? t('common.batch'),
         icon: BATCH_ICONS[index % BATCH_ICONS.length] ?? 'circle',
-        color: colors[SERIES_COLORS[index % SERIES_COLORS.length] ?? 'primary'],
+        ...tintCell(colors, colors[SERIES_COLORS[index % SERIES_COLORS.length] ?? 'primary']),
       }));
   }
-}
-
-export function buildGridColoring(
-  t: Translate,
-  colors: Colors,
-  field: ColorField,
-  batches: TunnelBatch[],
-): GridColoring {
-  const appearances = listCategories(t, colors, field, batches).map((category) => ({
-    ...category,
-    color: mixColors(category.color, colors.text, ICON_TEXT_RATIO),
-    backgroundColor: mixColors(category.color, colors.background, CELL_BACKGROUND_RATIO),
-  }));
-  return { field, appearances };
 }
 
 /** Returns undefined for an empty bag. Only the health colouring shows where a plant died. */

@@ -32,6 +32,7 @@ export function TunnelOverview({ tunnel }: { tunnel: TunnelSummary }): ReactNode
           icon="call-split"
           title={t('farm.tunnel.deleted.title')}
           message={t('farm.tunnel.deleted.message')}
+          onPress={() => navigation.navigate('Review')}
         />
       )}
       <SummaryCard

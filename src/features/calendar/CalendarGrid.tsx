@@ -9,10 +9,10 @@ import { toCalendarMonth } from '@/domain/dates';
 import { TASK_TYPES } from '@/domain/tasks';
 import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
+import { TASK_TYPE_COLORS } from '@/theme/colors';
 import type { CalendarDate } from '@/types/records';
 
 import { DayCell } from './DayCell';
-import { useTypeColor } from './useTypeColor';
 
 interface CalendarGridProps extends Pick<CalendarPage, 'typesByDate'> {
   view: CalendarView;
@@ -29,13 +29,12 @@ export function CalendarGrid({
 }: CalendarGridProps): ReactNode {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
-  const getTypeColor = useTypeColor();
   const today = useToday();
   const month = toCalendarMonth(selectedDate);
   const visibleTypes = new Set(Object.values(typesByDate).flat());
   const legendEntries = TASK_TYPES.filter((type) => visibleTypes.has(type)).map((type) => ({
     label: t(`tasks.types.${type}`),
-    color: getTypeColor(type),
+    color: TASK_TYPE_COLORS[type],
   }));
 
   return (

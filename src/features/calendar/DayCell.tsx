@@ -6,11 +6,9 @@ import { Text } from '@/components/common';
 import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinParts } from '@/i18n/formatters';
-import type { ColorName } from '@/theme/colors';
+import { TASK_TYPE_COLORS, type ColorName } from '@/theme/colors';
 import type { TextVariant } from '@/theme/typography';
 import type { CalendarDate, TaskType } from '@/types/records';
-
-import { useTypeColor } from './useTypeColor';
 
 const DAY_STYLES = {
   selected: { surface: 'bg-primary', color: 'onPrimary', variant: 'strong' },
@@ -38,7 +36,6 @@ export function DayCell(props: DayCellProps): ReactNode {
   const { date, types, isSelected, onSelect } = props;
   const { t } = useTranslation();
   const { formatLongDate } = useFormatters();
-  const getTypeColor = useTypeColor();
   const { surface, color, variant } = DAY_STYLES[getStyleName(props, useToday())];
   return (
     <Pressable
@@ -60,7 +57,7 @@ export function DayCell(props: DayCellProps): ReactNode {
           <View
             key={type}
             className="h-1.5 w-1.5 rounded-full"
-            style={{ backgroundColor: getTypeColor(type) }}
+            style={{ backgroundColor: TASK_TYPE_COLORS[type] }}
           />
         ))}
       </View>

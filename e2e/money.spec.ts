@@ -31,7 +31,7 @@ test('acceptance 10: a harvest of 10 kg at 200 and a linked expense of 500 show 
   await phone.tapButton('More', 'tab');
   await phone.tapButton('Analytics');
 
-  await expect(phone.getButton('Red pepper Rs 1,500')).toBeVisible();
+  await expect(phone.getButton('Red pepper · Active Rs 1,500')).toBeVisible();
 });
 
 test('the shared summary is a PDF with the profit of each batch', async ({
@@ -54,5 +54,5 @@ test('the shared summary is a PDF with the profit of each batch', async ({
   const { text } = await extractText(new Uint8Array(await phone.takeSharedPdf()), {
     mergePages: true,
   });
-  expect(text).toContain('Red pepper Rs 2,000 Rs 500 Rs 0 Rs 1,500');
+  expect(text).toContain('Red pepper · Active Rs 2,000 Rs 500 Rs 0 Rs 1,500');
 });

@@ -1,6 +1,9 @@
 import { multiplyAndDivide } from './numbers';
 import { GRAMS_PER_KG } from './units';
 
+/** Yield per plant has two decimals in kg, because 4.901 is easily read as 4,901. */
+const YIELD_STEP_GRAMS = 10;
+
 export interface BatchTotals {
   revenueCents: number;
   linkedCostCents: number;
@@ -21,14 +24,18 @@ export function calculateCostPerKg(costCents: number, marketableGrams: number): 
   return marketableGrams === 0 ? null : multiplyAndDivide(costCents, GRAMS_PER_KG, marketableGrams);
 }
 
+function calculateGramsPerPlant(marketableGrams: number, plantCount: number): number | null {
+  if (marketableGrams === 0 || plantCount === 0) return null;
+  return Math.round(marketableGrams / plantCount / YIELD_STEP_GRAMS) * YIELD_STEP_GRAMS;
+}
+
 export function calculateBatchResult(totals: BatchTotals): BatchResult {
   const { revenueCents, linkedCostCents, tunnelShareCents, marketableGrams, plantCount } = totals;
   const costCents = linkedCostCents + tunnelShareCents;
-  const hasYield = marketableGrams > 0 && plantCount > 0;
   return {
     ...totals,
     profitCents: revenueCents - costCents,
     costPerKgCents: calculateCostPerKg(costCents, marketableGrams),
-    gramsPerPlant: hasYield ? multiplyAndDivide(marketableGrams, 1, plantCount) : null,
+    gramsPerPlant: calculateGramsPerPlant(marketableGrams, plantCount),
   };
 }

@@ -10,7 +10,7 @@ import type { Language } from '@/types/records';
 
 import { html, type HtmlContent } from './html';
 import { renderHeader, renderTable, type Report, type TableColumn } from './layout';
-import { describeUnpricedWeight, getBatchLabel, getProfitLabel } from './profitLabels';
+import { describeBatch, describeUnpricedWeight, getProfitLabel } from './profitLabels';
 
 export interface SummaryContext {
   t: Translate;
@@ -81,7 +81,7 @@ function renderBatches({ batches }: Analytics, { t, formatters }: SummaryContext
   const { formatKilograms, formatMoney } = formatters;
   if (batches.length === 0) return null;
   const columns: TableColumn<BatchProfit>[] = [
-    { header: t('common.batch'), getCell: (row) => getBatchLabel(t, row.batch) },
+    { header: t('common.batch'), getCell: (row) => describeBatch(t, row.batch) },
     ...PROFIT_PARTS.map((part) =>
       createNumericColumn<BatchProfit>(
         t(`analytics.parts.${part}`),

@@ -12,6 +12,12 @@ export function getBatchLabel(t: Translate, batch: BatchHeading | null): string 
   return joinParts(batch.name, batch.deleted && t('common.deleted'));
 }
 
+/** Adds the status of a batch that is not completed, whose figures are not final. */
+export function describeBatch(t: Translate, batch: BatchHeading | null): string {
+  const isRunning = batch !== null && !batch.deleted && batch.status !== 'completed';
+  return joinParts(getBatchLabel(t, batch), isRunning && t(`common.batchStatuses.${batch.status}`));
+}
+
 export function describeUnpricedWeight(
   t: Translate,
   { formatKilograms }: Formatters,

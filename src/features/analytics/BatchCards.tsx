@@ -9,7 +9,7 @@ import type { BatchProfit } from '@/db/queries/batchProfits';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinParts } from '@/i18n/formatters';
-import { getBatchLabel } from '@/reports/profitLabels';
+import { describeBatch } from '@/reports/profitLabels';
 
 import { AmountLine } from './AmountLine';
 import { RankingCard, type RankingBar } from './RankingCard';
@@ -27,7 +27,7 @@ function useBatchBars(
   return batches.flatMap(({ batchId, batch, [metric]: value }) => {
     if (value === null) return [];
     return {
-      label: getBatchLabel(t, batch),
+      label: describeBatch(t, batch),
       value,
       valueText: formatValue(value),
       leading: <CropPicture illustration={batch?.illustration} size={40} />,
@@ -40,7 +40,9 @@ export function BatchProfitCard({ analytics }: { analytics: Analytics }): ReactN
   const { t } = useTranslation();
   const { batches, notAllocatedCents, overheadCents } = analytics;
   const bars = useBatchBars(batches, 'profitCents', useFormatters().formatMoney);
-  const lossCount = batches.filter((batch) => batch.profitCents < 0).length;
+  const lossCount = batches.filter(
+    ({ batch, profitCents }) => batch?.status === 'completed' && profitCents < 0,
+  ).length;
   return (
     <RankingCard
       title={t('analytics.profitPerBatch')}

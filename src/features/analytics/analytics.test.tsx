@@ -70,7 +70,7 @@ test('a ranking of 50 batches unfolds to its last one', async () => {
   await renderApp(phone, { route: 'Analytics' });
   await pressButton('Show more (42)');
   await pressButton('Show more (17)');
-  expect(screen.getByText('Trial 49')).toBeOnTheScreen();
+  expect(screen.getByText('Trial 49 · Planning')).toBeOnTheScreen();
 });
 
 test('the shared summary prints a typed name as text', async () => {

@@ -2,6 +2,7 @@ import {
   createFieldRule,
   FieldError,
   parseNumberField,
+  readTypedNumber,
   type FieldRuleMap,
   type FieldRules,
 } from '@/components/forms';
@@ -82,13 +83,11 @@ export function parseEarnedCents(
   t: Translate,
   values: Pick<PaymentValues, 'halfDayCount' | 'dailyRateCents'>,
 ): number | null {
-  try {
-    const rateCents = parseNumberField(t, values.dailyRateCents, { scale: CENTS_PER_UNIT });
-    return rateCents === null
-      ? null
-      : calculateEarnedCents(parseHalfDayCount(t, values.halfDayCount), rateCents);
-  } catch (error) {
-    if (error instanceof FieldError) return null;
-    throw error;
-  }
+  const halfDayCount = readTypedNumber(t, values.halfDayCount, {
+    scale: HALF_DAYS_PER_DAY,
+    max: MAX_DAY_COUNT,
+  });
+  const rateCents = readTypedNumber(t, values.dailyRateCents, { scale: CENTS_PER_UNIT });
+  if (halfDayCount === null || rateCents === null) return null;
+  return calculateEarnedCents(halfDayCount, rateCents);
 }

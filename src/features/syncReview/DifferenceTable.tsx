@@ -42,10 +42,14 @@ export function DifferenceTable({ differences, savedAt }: DifferenceTableProps):
           </Text>
           <View className="flex-row gap-1.5">
             {COLUMNS.map(({ side, color, background }) => (
-              <View key={side} className={`flex-1 rounded-xl px-2 py-3.5 ${background}`}>
+              <View
+                key={side}
+                className={`min-w-[40%] shrink grow rounded-xl px-2 py-3.5 ${background}`}
+              >
                 <Text
                   variant="label"
                   color={color}
+                  className="min-w-24"
                   accessibilityHint={t(`syncReview.conflict.${side}`)}
                 >
                   {field[`${side}Text`]}

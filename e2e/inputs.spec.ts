@@ -1,5 +1,3 @@
-import { writeFile } from 'node:fs/promises';
-
 import { extractText } from 'unpdf';
 
 import { DAY_MS, toCalendarDate, toInstant } from '@/domain/dates';
@@ -98,7 +96,6 @@ test('the door sign prints on one page', async ({ seedFarm, signInPhone }) => {
   await phone.tapButton('No entry: T1');
   await phone.tapButton('Print door sign');
   const pdf = await phone.takeSharedPdf();
-  await writeFile(test.info().outputPath('door-sign.pdf'), pdf);
 
   const { totalPages, text } = await extractText(new Uint8Array(pdf), { mergePages: true });
   expect(totalPages).toBe(1);

@@ -17,7 +17,7 @@ const getLotParams = async (db: Db) => ({
 });
 
 async function getApplicationParams(db: Db) {
-  const [latest] = await listRecentApplications(db, 1);
+  const [latest] = await listRecentApplications(db, 2);
   return { applicationId: latest!.id };
 }
 

@@ -50,6 +50,11 @@ describe('the suggested lot', () => {
     expect(suggestLot(lots, today, 500).expiry).toBe('2027-12-01');
   });
 
+  test('is the fullest when none can supply the dose', () => {
+    const lots = [buildLot('2027-08-01', 10), buildLot('2027-12-01')];
+    expect(suggestLot(lots, today, 5000).expiry).toBe('2027-12-01');
+  });
+
   test('is an expired one when no other has stock', () => {
     const lots = [buildLot('2027-12-01', 0), buildLot('2027-06-30')];
     expect(suggestLot(lots, today).expiry).toBe('2027-06-30');

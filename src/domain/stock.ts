@@ -82,7 +82,7 @@ function compareByExpiry(a: LotLevel, b: LotLevel): number {
 }
 
 /**
- * Returns the unexpired lot that expires first, preferring one that holds `doseBaseUnits`.
+ * Returns the unexpired lot that expires first and holds `doseBaseUnits`, or else the fullest.
  * An expired lot is returned only when no other has stock.
  */
 export function suggestLot<Lot extends LotLevel>(
@@ -93,5 +93,6 @@ export function suggestLot<Lot extends LotLevel>(
   const stockedLots = lots.filter((lot) => lot.balanceBaseUnits > 0).sort(compareByExpiry);
   const unexpiredLots = stockedLots.filter((lot) => !isExpired(lot, date));
   const candidates = unexpiredLots.length > 0 ? unexpiredLots : stockedLots;
-  return candidates.find((lot) => lot.balanceBaseUnits >= doseBaseUnits) ?? candidates[0];
+  const maxBalance = Math.max(...candidates.map((lot) => lot.balanceBaseUnits));
+  return candidates.find((lot) => lot.balanceBaseUnits >= Math.min(doseBaseUnits, maxBalance));
 }

@@ -11,7 +11,8 @@ import { formatQuantity } from '@/i18n/quantityFormat';
 import { DoseBadge } from './DoseBadge';
 import { IntervalRows } from './IntervalRows';
 
-export function ApplicationFacts({ application, lot }: ApplicationDetail): ReactNode {
+export function ApplicationFacts(detail: ApplicationDetail): ReactNode {
+  const { application, lot } = detail;
   const { t } = useTranslation();
   const { formatInstant, formatLitres, formatNumber } = useFormatters();
   const { appliedAt, plannedDoseBaseUnits, unit, waterMl } = application;
@@ -43,7 +44,7 @@ export function ApplicationFacts({ application, lot }: ApplicationDetail): React
       {lot && isExpired(lot, toCalendarDate(appliedAt)) && (
         <Badge tone="warning" icon="alert" label={t('applications.expiredLot')} />
       )}
-      <IntervalRows application={application} />
+      <IntervalRows {...detail} />
       <DetailList
         details={[
           {

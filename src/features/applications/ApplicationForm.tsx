@@ -18,7 +18,6 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useDatabase } from '@/hooks/useFarm';
 import { useFormatters } from '@/hooks/useFormatters';
-import { joinParts } from '@/i18n/formatters';
 import type { ProductType, Target } from '@/types/records';
 
 import { TankDetailFields } from './TankDetailFields';
@@ -26,6 +25,8 @@ import { TankLines } from './TankLines';
 import { describeReopening, describeStockLeft, previewLine, type LinePreview } from './tankPreview';
 import { buildTankRules } from './tankRules';
 import { toTankValues, type TankOutput } from './tankValues';
+import { useCurrentTimeDefault } from './useCurrentTimeDefault';
+import { useTankPrefill } from './useTankPrefill';
 
 export interface ApplicationFormProps {
   /** The tank to correct. Empty for a new one. */
@@ -69,6 +70,18 @@ export function ApplicationForm({
   const appliedAt = combineDateAndTime(date, time);
   const tankId = savedApplications[0]?.tankId;
   const shortageIndex = lines.findIndex((line) => line.productId === shortage?.product.id);
+  const hasOtherLots = (previews[shortageIndex]?.product?.lots.length ?? 0) > 1;
+  const stockTexts = previews.map((line) =>
+    describeStockLeft(t, line, previews, savedApplications),
+  );
+  // A mix shows its stock under each dose instead, so that the footer stays short.
+  const isMix = lines.length > 1;
+  const summaryLines = [
+    ...(isMix ? [] : stockTexts),
+    ...describeReopening(t, formatters, previews, appliedAt),
+  ];
+  const prefill = useTankPrefill(form);
+  useCurrentTimeDefault(form, tankId === undefined);
 
   const submission = useSubmission(form, {
     save: (output) =>
@@ -88,18 +101,22 @@ export function ApplicationForm({
     <FormScreen
       title={t(tankId ? 'applications.edit' : 'applications.log')}
       saveLabel={t('applications.save')}
-      submission={submission}
-      summary={joinParts(
-        ...describeStockLeft(t, previews, savedApplications),
-        ...describeReopening(t, formatters, previews, appliedAt),
-      )}
+      submission={{ ...submission, isSaving: submission.isSaving || prefill.isPending }}
+      summary={summaryLines.filter(Boolean).join('\n')}
     >
-      <TankLines form={form} previews={previews} preferredType={productType} />
+      <TankLines
+        form={form}
+        prefill={prefill}
+        previews={previews}
+        doseHints={isMix ? stockTexts : []}
+        preferredType={productType}
+      />
       <TankDetailFields form={form} submission={submission} appliedAt={appliedAt} tankId={tankId} />
       {shortage && (
         <StockShortageSheet
           {...shortageSheet}
           shortage={shortage}
+          hint={hasOtherLots ? t('applications.twoLotsHint') : undefined}
           onReceive={() => form.setValue(`lines.${shortageIndex}.lotId`, null)}
           alternative={{
             label: t('applications.changeDose'),

@@ -3,13 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FieldRow, StatRow } from '@/components/common';
-import { FormNumberField, useValidatedForm } from '@/components/forms';
+import { FormNumberField, readTypedNumber, useValidatedForm } from '@/components/forms';
 import { calculateDose, type Dilution } from '@/domain/doses';
 import { BASE_UNITS_PER_UNIT } from '@/domain/stock';
 import { formatQuantity } from '@/i18n/quantityFormat';
 import type { ProductUnit } from '@/types/records';
 
-import { parseDraftNumber, WATER_OPTIONS } from './tankRules';
+import { WATER_OPTIONS } from './tankRules';
 
 const POSITIVE_WATER_OPTIONS = { ...WATER_OPTIONS, isPositive: true };
 
@@ -38,9 +38,9 @@ export function DoseCalculator({
     control,
     name: ['rateBaseUnits', 'perWaterMl', 'waterMl'],
   });
-  const rateBaseUnits = parseDraftNumber(t, rateText, rateOptions);
-  const perWaterMl = parseDraftNumber(t, perWaterText, POSITIVE_WATER_OPTIONS);
-  const waterMl = parseDraftNumber(t, waterText, POSITIVE_WATER_OPTIONS);
+  const rateBaseUnits = readTypedNumber(t, rateText, rateOptions);
+  const perWaterMl = readTypedNumber(t, perWaterText, POSITIVE_WATER_OPTIONS);
+  const waterMl = readTypedNumber(t, waterText, POSITIVE_WATER_OPTIONS);
   const doseText =
     rateBaseUnits && perWaterMl && waterMl
       ? formatQuantity(calculateDose({ rateBaseUnits, perWaterMl, waterMl }), unit)

@@ -31,7 +31,7 @@ function UnitSwitch({ form, index, preview: { unit } }: LineProps): ReactNode {
   );
 }
 
-export function DoseFields(props: LineProps): ReactNode {
+export function DoseFields({ hint, ...props }: LineProps & { hint?: string }): ReactNode {
   const { form, index, preview } = props;
   const { t } = useTranslation();
   const calculator = useDisclosure();
@@ -61,11 +61,12 @@ export function DoseFields(props: LineProps): ReactNode {
           control={form.control}
           name={`lines.${index}.actualDoseBaseUnits`}
           label={t('applications.actualDose')}
+          hint={hint}
           trailing={unitSwitch}
         />
       </FieldRow>
       {hasProduct && (
-        <View className="-mb-2 flex-row flex-wrap items-center justify-between gap-x-2 pl-1">
+        <View className="-mb-1 flex-row flex-wrap items-center justify-between gap-x-2 pl-1">
           <TextButton
             icon="calculator"
             label={t('applications.calculator.title')}

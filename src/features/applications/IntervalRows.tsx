@@ -2,10 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, ListRow } from '@/components/common';
+import type { ApplicationDetail } from '@/db/queries/applications';
 import { getRecordSyncState } from '@/db/queries/syncState';
 import type { Application } from '@/db/schema';
-import { getIntervalEnd, INTERVAL_TYPES, type IntervalType } from '@/domain/safety';
-import { INTERVAL_APPEARANCE } from '@/features/safety';
+import {
+  getIntervalEnd,
+  getLongestIntervals,
+  INTERVAL_TYPES,
+  type IntervalType,
+} from '@/domain/safety';
+import { formatIntervalEnd, INTERVAL_APPEARANCE } from '@/features/safety';
 import { useNow } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -18,12 +24,12 @@ function IntervalRow({
   application: Application;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
+  const formatters = useFormatters();
   const now = useNow();
   const { icon, tone } = INTERVAL_APPEARANCE[type];
   const endsAt = getIntervalEnd(type, application);
-  const hasWindow = !application.deleted && endsAt > application.appliedAt;
-  const isRunning = hasWindow && endsAt > now;
+  if (endsAt === application.appliedAt) return null;
+  const isRunning = endsAt > now;
   return (
     <ListRow
       icon={icon}
@@ -31,15 +37,15 @@ function IntervalRow({
       title={t(`applications.intervals.${type}`, {
         count: type === 'rei' ? application.reiHours : application.phiDays,
       })}
-      subtitle={
-        hasWindow &&
-        t(isRunning ? 'safety.until' : 'applications.ended', { time: formatInstant(endsAt) })
-      }
+      subtitle={t(isRunning ? 'safety.until' : 'applications.ended', {
+        time: formatIntervalEnd(formatters, endsAt),
+      })}
     />
   );
 }
 
-export function IntervalRows({ application }: { application: Application }): ReactNode {
+/** Shows the longest intervals of the tank, because they bind every product in it. */
+export function IntervalRows({ application, tankApplications }: ApplicationDetail): ReactNode {
   const { t } = useTranslation();
   const { data: syncState } = useDatabaseQuery(getRecordSyncState, application.id);
   return (
@@ -53,7 +59,11 @@ export function IntervalRows({ application }: { application: Application }): Rea
         />
       )}
       {INTERVAL_TYPES.map((type) => (
-        <IntervalRow key={type} type={type} application={application} />
+        <IntervalRow
+          key={type}
+          type={type}
+          application={{ ...application, ...getLongestIntervals(tankApplications) }}
+        />
       ))}
     </>
   );

@@ -31,8 +31,8 @@ function LotChoice({
   const quantity = formatQuantity(preview.lot?.balanceBaseUnits ?? 0, product.unit);
   return (
     <>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1">
-        <Text variant="caption" color="muted" className="shrink py-1.5">
+      <View className="flex-row items-center gap-x-3 px-1">
+        <Text variant="caption" color="muted" className="flex-1 py-1.5">
           {joinParts(
             selectedLot && formatLotName(t, selectedLot),
             t('applications.inStock', { quantity }),

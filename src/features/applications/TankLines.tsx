@@ -13,20 +13,28 @@ import { IntervalFields } from './IntervalFields';
 import { ProductFields } from './ProductFields';
 import type { LinePreview, LineProps } from './tankPreview';
 import { EMPTY_LINE, type TankForm } from './tankValues';
-import { useTankPrefill } from './useTankPrefill';
+import type { TankPrefill } from './useTankPrefill';
 
 interface TankLinesProps {
   form: TankForm;
+  prefill: TankPrefill;
   previews: LinePreview[];
+  doseHints: (string | undefined)[];
   preferredType?: ProductType;
 }
 
 /** The products of a tank. The target and the method, which they share, sit within the first. */
-export function TankLines({ form, previews, preferredType }: TankLinesProps): ReactNode {
+export function TankLines({
+  form,
+  prefill,
+  previews,
+  doseHints,
+  preferredType,
+}: TankLinesProps): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
-  const { onProductChanged, onTargetChanged } = useTankPrefill(form);
+  const { onProductChanged, onTargetChanged } = prefill;
 
   const renderFirstLine = (line: LineProps): ReactNode => (
     <>
@@ -38,7 +46,7 @@ export function TankLines({ form, previews, preferredType }: TankLinesProps): Re
         batchStatuses={['active', 'planning', 'completed']}
         onPicked={onTargetChanged}
       />
-      <DoseFields {...line} />
+      <DoseFields {...line} hint={doseHints[line.index]} />
       <FormChoiceField
         control={control}
         name="method"
@@ -61,7 +69,7 @@ export function TankLines({ form, previews, preferredType }: TankLinesProps): Re
       }
     >
       <ProductFields {...line} onProductChanged={onProductChanged} />
-      <DoseFields {...line} />
+      <DoseFields {...line} hint={doseHints[line.index]} />
       <IntervalFields {...line} />
     </Section>
   );

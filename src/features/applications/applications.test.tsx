@@ -53,6 +53,16 @@ test('blank conditions show as not recorded', async () => {
   expect(await screen.findAllByText('Not recorded')).toHaveLength(2);
 });
 
+test('a product without an interval shows that of its tank', async () => {
+  const params = await applyFertilizers('Calcium nitrate', 'Iron chelate');
+  const [, second] = await phone.read(listRecentApplications, 10);
+  await phone.write((transaction) =>
+    transaction.update('application', second.id, { reiHours: 24 }),
+  );
+  await renderApp(phone, { route: 'Application', params });
+  expect(await screen.findByText('No entry for 24 hours')).toBeOnTheScreen();
+});
+
 test('a filter that matches nothing says so', async () => {
   await applyFertilizers('Calcium nitrate');
   await renderApp(phone, { route: 'Applications' });

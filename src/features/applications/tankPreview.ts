@@ -1,6 +1,7 @@
+import { readTypedNumber } from '@/components/forms';
 import type { LotStock, ProductStock } from '@/db/queries/stock';
 import type { Application } from '@/db/schema';
-import { groupBy, sumBy } from '@/domain/collections';
+import { sumBy } from '@/domain/collections';
 import type { Doses } from '@/domain/doses';
 import {
   getIntervalEnd,
@@ -11,12 +12,12 @@ import {
   type Intervals,
 } from '@/domain/safety';
 import { BASE_UNITS_PER_UNIT, suggestLot } from '@/domain/stock';
+import { formatIntervalEnd } from '@/features/safety';
 import type { Translate } from '@/i18n';
 import type { Formatters } from '@/i18n/formatters';
 import { formatQuantity } from '@/i18n/quantityFormat';
 import type { CalendarDate, Instant, ProductUnit } from '@/types/records';
 
-import { parseDraftNumber } from './tankRules';
 import type { LineValues, TankForm } from './tankValues';
 
 /** What a line would save as it is typed now. */
@@ -46,16 +47,16 @@ export function previewLine(
   const product = products.find(({ id }) => id === line.productId);
   const lots = product?.lots ?? [];
   const doseOptions = { scale: BASE_UNITS_PER_UNIT[line.unit] };
-  const actualDoseBaseUnits = parseDraftNumber(t, line.actualDoseBaseUnits, doseOptions);
+  const actualDoseBaseUnits = readTypedNumber(t, line.actualDoseBaseUnits, doseOptions);
   const lotId = line.lotId ?? suggestLot(lots, date, actualDoseBaseUnits ?? 0)?.id ?? null;
-  const reiHours = parseDraftNumber(t, line.reiHours, { max: MAX_REI_HOURS }) ?? 0;
-  const phiDays = parseDraftNumber(t, line.phiDays, { max: MAX_PHI_DAYS }) ?? 0;
+  const reiHours = readTypedNumber(t, line.reiHours, { max: MAX_REI_HOURS }) ?? 0;
+  const phiDays = readTypedNumber(t, line.phiDays, { max: MAX_PHI_DAYS }) ?? 0;
   return {
     product,
     unit: line.unit,
     lotId,
     lot: lots.find(({ id }) => id === lotId),
-    plannedDoseBaseUnits: parseDraftNumber(t, line.plannedDoseBaseUnits, doseOptions),
+    plannedDoseBaseUnits: readTypedNumber(t, line.plannedDoseBaseUnits, doseOptions),
     actualDoseBaseUnits,
     reiHours,
     phiDays,
@@ -68,36 +69,36 @@ function sumDoses(lines: readonly Doses[]): number {
   return sumBy(lines, (line) => line.actualDoseBaseUnits ?? 0);
 }
 
-/** Describes each product's stock after saving. The doses of `savedApplications` return first. */
+/** Describes the lot of `line` after saving. The doses of `savedApplications` return first. */
 export function describeStockLeft(
   t: Translate,
+  line: LinePreview,
   previews: LinePreview[],
   savedApplications: Application[],
-): string[] {
-  const dosedLines = previews.filter((preview) => preview.actualDoseBaseUnits !== null);
-  return [...groupBy(dosedLines, (line) => line.product)].flatMap(([product, lines]) => {
-    if (!product) return [];
-    const savedLines = savedApplications.filter(({ productId }) => productId === product.id);
-    const remainder = product.balanceBaseUnits + sumDoses(savedLines) - sumDoses(lines);
-    const quantity = formatQuantity(Math.abs(remainder), product.unit);
-    const text = t(remainder < 0 ? 'applications.summary.short' : 'applications.summary.leaves', {
-      quantity,
-    });
-    return previews.length > 1 ? `${text} (${product.name})` : text;
+): string | undefined {
+  const { product, lot, lotId, actualDoseBaseUnits } = line;
+  if (!product || actualDoseBaseUnits === null) return undefined;
+  const remainder =
+    (lot?.balanceBaseUnits ?? 0) +
+    sumDoses(savedApplications.filter((saved) => saved.lotId === lotId)) -
+    sumDoses(previews.filter((other) => other.product === product && other.lotId === lotId));
+  const quantity = formatQuantity(Math.abs(remainder), product.unit);
+  return t(remainder < 0 ? 'applications.summary.short' : 'applications.summary.leaves', {
+    quantity,
   });
 }
 
 /** Describes when entry and harvest reopen after the tank's longest intervals. */
 export function describeReopening(
   t: Translate,
-  { formatInstant }: Formatters,
+  formatters: Formatters,
   previews: LinePreview[],
   appliedAt: Instant,
 ): string[] {
   return INTERVAL_TYPES.flatMap((type) => {
     const endsAt = getIntervalEnd(type, { ...getLongestIntervals(previews), appliedAt });
     return endsAt > appliedAt
-      ? t(`applications.summary.${type}`, { time: formatInstant(endsAt) })
+      ? t(`applications.summary.${type}`, { time: formatIntervalEnd(formatters, endsAt) })
       : [];
   });
 }

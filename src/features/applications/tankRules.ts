@@ -21,20 +21,6 @@ const MAX_WIND_MS = 100;
 
 export const WATER_OPTIONS: NumberOptions = { scale: ML_PER_LITRE, max: 1_000_000 };
 
-/** Like `parseNumberField`, but returns null for input that is not valid yet. */
-export function parseDraftNumber(
-  t: Translate,
-  input: string,
-  options: NumberOptions,
-): number | null {
-  try {
-    return parseNumberField(t, input, options);
-  } catch (error) {
-    if (error instanceof FieldError) return null;
-    throw error;
-  }
-}
-
 function buildLineRules(
   t: Translate,
   rules: FieldRules,

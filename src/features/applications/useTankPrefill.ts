@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { findLastIntervals, findLastUse } from '@/db/queries/applicationDefaults';
 import { findRecord } from '@/db/queries/records';
 import { combineDateAndTime } from '@/domain/dates';
@@ -12,6 +14,8 @@ import type { TankForm } from './tankValues';
 const INTERVAL_FIELDS = ['reiHours', 'phiDays'] as const;
 
 export interface TankPrefill {
+  /** While true, the unit and intervals may still be those of the previous choice. */
+  isPending: boolean;
   onProductChanged: (index: number) => void;
   onTargetChanged: () => void;
 }
@@ -21,7 +25,14 @@ export function useTankPrefill(form: TankForm): TankPrefill {
   const database = useDatabase();
   const feedback = useFeedback();
   const handleError = useErrorHandler();
-  const showError = (error: unknown): void => feedback.showAlert(handleError(error));
+  const [pendingCount, setPendingCount] = useState(0);
+
+  function trackPrefill(prefill: Promise<void>): void {
+    setPendingCount((count) => count + 1);
+    void prefill
+      .catch((error: unknown) => feedback.showAlert(handleError(error)))
+      .finally(() => setPendingCount((count) => count - 1));
+  }
 
   /** Replaces blank and prefilled intervals, and keeps typed ones. */
   function setIntervals(index: number, intervals: Intervals | null): void {
@@ -61,10 +72,9 @@ export function useTankPrefill(form: TankForm): TankPrefill {
   }
 
   return {
-    onProductChanged: (index) => void prefillLine(index).catch(showError),
+    isPending: pendingCount > 0,
+    onProductChanged: (index) => trackPrefill(prefillLine(index)),
     onTargetChanged: () =>
-      form
-        .getValues('lines')
-        .forEach((line) => void prefillIntervals(line.productId).catch(showError)),
+      form.getValues('lines').forEach((line) => trackPrefill(prefillIntervals(line.productId))),
   };
 }

@@ -9,7 +9,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsWorkerMode } from '@/hooks/useStore';
-import { joinParts } from '@/i18n/formatters';
 import { formatQuantity } from '@/i18n/quantityFormat';
 
 import { PRODUCT_APPEARANCE } from './appearance';
@@ -29,10 +28,10 @@ export function ProductRow({ product }: { product: ProductStock }): ReactNode {
     <ListRow
       {...PRODUCT_APPEARANCE[product.type]}
       title={product.name}
-      subtitle={joinParts(
+      subtitle={[
         t('inventory.left', { quantity: formatQuantity(product.balanceBaseUnits, product.unit) }),
         ...expiringLots.map((lot) => formatLotDate(t, formatters, lot)),
-      )}
+      ].join('\n')}
       trailing={
         <>
           {listStockAlerts(product, today).map((alert) => (

@@ -6,6 +6,7 @@ import {
   EmptyState,
   Sheet,
   StatRow,
+  Text,
   useDeferredAction,
   type Action,
   type SheetStateProps,
@@ -16,6 +17,7 @@ import { formatQuantity } from '@/i18n/quantityFormat';
 
 interface StockShortageSheetProps extends SheetStateProps {
   shortage: StockShortage;
+  hint?: string;
   /** The last button: the way on that leaves the stock as it is. */
   alternative: Action;
   /** Called before the receive form opens. */
@@ -27,6 +29,7 @@ export function StockShortageSheet({
   isOpen,
   onClose,
   shortage,
+  hint,
   alternative,
   onReceive,
 }: StockShortageSheetProps): ReactNode {
@@ -62,6 +65,11 @@ export function StockShortageSheet({
           },
         ]}
       />
+      {Boolean(hint) && (
+        <Text variant="caption" color="muted" className="text-center">
+          {hint}
+        </Text>
+      )}
       <Button
         icon="tray-arrow-down"
         label={t('inventory.receive')}

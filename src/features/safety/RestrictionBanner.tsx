@@ -10,12 +10,13 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useIsWorkerMode } from '@/hooks/useStore';
 
 import { INTERVAL_APPEARANCE } from './appearance';
+import { formatIntervalEnd } from './formatIntervalEnd';
 import { PrintSignButton } from './PrintSignButton';
 import { WindowDetails } from './WindowDetails';
 
 export function RestrictionBanner({ restriction }: { restriction: Restriction }): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
+  const formatters = useFormatters();
   const navigation = useAppNavigation();
   const isWorkerMode = useIsWorkerMode();
   const sheet = useDisclosure();
@@ -30,7 +31,7 @@ export function RestrictionBanner({ restriction }: { restriction: Restriction })
       <Banner
         {...INTERVAL_APPEARANCE[type]}
         title={title}
-        message={t('safety.until', { time: formatInstant(endsAt) })}
+        message={t('safety.until', { time: formatIntervalEnd(formatters, endsAt) })}
         onPress={sheet.onOpen}
       />
       <Sheet {...sheet} title={title} hasHeader={false} onHidden={onHidden}>

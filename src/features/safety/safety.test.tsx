@@ -29,7 +29,7 @@ test('Today shows No entry before Do not harvest', async () => {
 
 test('No entry clears by itself', async () => {
   const device = await renderApp(phone);
-  await screen.findByText('Until Today, 11:20 AM');
+  await screen.findByText('Until today, 11:20 AM');
   phone.clock.setTime('2027-01-09T11:20');
   await act(async () => device.emitEvent('foreground'));
   await waitFor(() => expect(screen.queryByText('No entry: T1')).toBeNull());

@@ -1,3 +1,9 @@
 import type { Feature } from '@/components/extensions';
 
-export const dataExportFeature: Feature = {};
+import { DataExportRow } from './DataExportRow';
+import { DataExportScreen } from './DataExportScreen';
+
+export const dataExportFeature: Feature = {
+  ownerScreens: { DataExport: DataExportScreen },
+  slots: { settingsRows: [{ order: 30, Component: DataExportRow }] },
+};

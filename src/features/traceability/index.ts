@@ -1,3 +1,8 @@
 import type { Feature } from '@/components/extensions';
 
-export const traceabilityFeature: Feature = {};
+import { LotTraceScreen } from './LotTraceScreen';
+import { TraceScreen } from './TraceScreen';
+
+export const traceabilityFeature: Feature = {
+  ownerScreens: { Trace: TraceScreen, LotTrace: LotTraceScreen },
+};

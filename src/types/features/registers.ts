@@ -1,3 +1,10 @@
-export type RegistersRoutes = Record<never, never>;
+import type { CalendarDate } from '../records';
+
+export type RegisterType = 'pesticide' | 'fertilizer' | 'harvest' | 'stock';
+
+export type RegistersRoutes = {
+  Registers: undefined;
+  RegisterLines: { type: RegisterType; range?: { startDate: CalendarDate; endDate: CalendarDate } };
+};
 
 export type RegistersErrorCode = never;

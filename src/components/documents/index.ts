@@ -1,0 +1,3 @@
+export * from './ExportFooter';
+export * from './ExportStatus';
+export * from './LanguageSheet';

@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { isAxiosError, isCancel } from 'axios';
 
 import type { components } from '@/types/api.generated';
 
@@ -34,7 +34,7 @@ export function hasStatus(error: unknown, status: number): error is ApiError {
 
 export function convertAxiosError(error: unknown): unknown {
   if (!isAxiosError<Partial<Problem> | undefined>(error)) return error;
-  if (!error.response) return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'network');
+  if (!error.response) return new ApiError(isCancel(error) ? 'timeout' : 'network');
   const { status, data } = error.response;
   return new ApiError(data?.code ?? `http_${status}`, status, data?.detail);
 }

@@ -17,7 +17,12 @@ export function createHttpClient({
     timeout: REQUEST_TIMEOUT_MS,
     // A captive portal's HTML page must fail instead of passing as a reply.
     responseType: 'json',
-    transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
+    transitional: { silentJSONParsing: false },
+  });
+  // Android reports its own timeout as a plain network error, so a signal must expire before it.
+  http.interceptors.request.use((config) => {
+    const { timeout = REQUEST_TIMEOUT_MS } = config;
+    return Object.assign(config, { signal: AbortSignal.timeout(timeout), timeout: 2 * timeout });
   });
   http.interceptors.response.use(undefined, (error: unknown) =>
     Promise.reject(convertAxiosError(error)),

@@ -33,7 +33,7 @@ export interface BatchPlantTotals {
   deadCount: number;
   needsCareCount: number;
   unplacedCount: number;
-  /** Living plants, for each stage that has any. */
+  /** Living plants, by stage. A stage without plants is left out. */
   stageCounts: { stage: Stage; plantCount: number }[];
   tunnels: (GroupTunnel & { plantCount: number })[];
   /** The first planting in a bag, which is day 0 of the batch. */

@@ -1,4 +1,4 @@
-import { AxiosError } from 'axios';
+import { CanceledError } from 'axios';
 
 import { findRecord } from '@/db/queries/records';
 import { getRecordSyncState, getUnsyncedCounts } from '@/db/queries/syncState';
@@ -108,7 +108,7 @@ test.each([500, 408, 429])('status %d keeps the queue', async (status) => {
 
 test('a timeout halves the page', async () => {
   await phone.write(buildTunnel, { bagsPerRow: 98 });
-  phone.interceptRequests(() => Promise.reject(new AxiosError('timeout', 'ETIMEDOUT')));
+  phone.interceptRequests(() => Promise.reject(new CanceledError()));
   await expect(phone.synchronize()).rejects.toMatchObject({ code: 'timeout' });
   const exchanges = recordExchanges();
   await phone.synchronize();

@@ -59,6 +59,8 @@ export function Sheet({
       backdropOpacity={0.55}
       deviceHeight={frame.height}
       statusBarTranslucent
+      useNativeDriver
+      useNativeDriverForBackdrop
       style={{ margin: 0 }}
     >
       <KeyboardAvoidingView

@@ -18,6 +18,8 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
   return (
     <NativeText
       {...props}
+      // Unlike View, the native Text ignores `aria-live`.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[getTypography(variant, text), { color: colors[color] }, style]}
     />
   );

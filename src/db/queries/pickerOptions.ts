@@ -1,10 +1,11 @@
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 
+import { formatRowCode } from '@/domain/codes';
 import { isLiving } from '@/domain/plants';
 import type { BatchStatus } from '@/types/records';
 
-import { batches, crops, plants, tunnels, type Batch, type Plant, type Tunnel } from '../schema';
-import { isInList, isLivingPlant, isNotDeleted } from '../sql';
+import { batches, crops, tunnels, type Batch, type Plant, type Tunnel } from '../schema';
+import { isNotDeleted } from '../sql';
 import type { Db } from '../types';
 import { listPlantAndBagMatches } from './plantSearch';
 
@@ -38,20 +39,12 @@ export function listBatchOptions(db: Db, statuses: BatchStatus[]): Promise<Batch
     .orderBy(desc(eq(batches.status, 'active')), desc(batches.createdAt));
 }
 
-/** Lists the first living plants that match `searchText`, or any when it is blank. */
+/** Lists the first living plants that match `searchText`, or those of each first row when it is blank. */
 export async function listPlantOptions(
   db: Db,
   searchText: string,
 ): Promise<Pick<Plant, 'id' | 'code' | 'stage'>[]> {
-  if (searchText.trim() === '') {
-    const tunnelIds = (await listTunnelOptions(db)).map((tunnel) => tunnel.id);
-    return db
-      .select({ id: plants.id, code: plants.code, stage: plants.stage })
-      .from(plants)
-      .where(and(isInList(plants.tunnelId, tunnelIds), isLivingPlant))
-      .limit(MAX_PLANT_OPTIONS);
-  }
-  const matches = await listPlantAndBagMatches(db, searchText, {
+  const matches = await listPlantAndBagMatches(db, searchText.trim() || formatRowCode(1), {
     limit: MAX_PLANT_OPTIONS,
     isPlantsOnly: true,
   });

@@ -1,10 +1,13 @@
 import { Camera, CameraView } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useImperativeHandle, useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { CameraPreviewProps, CameraService } from '../camera';
 import { toPermissionState } from './permissions';
+
+/** Android defaults to the sensor's full size, whose bitmap can exhaust a cheap phone's memory. */
+const PICTURE_SIZE = Platform.select({ android: '1600x1200' });
 
 function CameraPreview({
   ref,
@@ -26,6 +29,7 @@ function CameraPreview({
       ref={viewRef}
       style={StyleSheet.absoluteFill}
       facing="back"
+      pictureSize={PICTURE_SIZE}
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
       onBarcodeScanned={onCodeScanned && (({ data }) => onCodeScanned(data))}

@@ -32,7 +32,11 @@ export function createNotificationService(): NotificationService {
   });
 
   return {
-    getPermission: async () => toPermissionState(await Notifications.getPermissionsAsync()),
+    async getPermission() {
+      const state = toPermissionState(await Notifications.getPermissionsAsync());
+      // Android 13 reports `denied` before it has ever asked.
+      return state === 'denied' ? 'undetermined' : state;
+    },
     requestPermission: async () => toPermissionState(await Notifications.requestPermissionsAsync()),
     async configureChannel(name) {
       await Notifications.setNotificationChannelAsync(CHANNEL_ID, {

@@ -1,4 +1,4 @@
-import { AxiosError } from 'axios';
+import { CanceledError, AxiosError } from 'axios';
 
 import type { SeededRandom } from './random';
 import { createProblem, type Reply } from '../memoryServer';
@@ -31,7 +31,7 @@ export class FaultyNetwork {
         throw new AxiosError('The reply was lost');
       case 'lateRequest':
         this.lateRequests.push(forward);
-        throw new AxiosError('The request timed out', 'ETIMEDOUT');
+        throw new CanceledError('The request timed out');
       case 'lateReply': {
         const reply = await forward();
         await runWhileWaiting();

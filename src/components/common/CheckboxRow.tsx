@@ -13,7 +13,9 @@ export interface CheckboxRowProps {
   onChange: (isChecked: boolean) => void;
 }
 
-/** The row only widens the touch target. Screen readers use the checkbox itself. */
+/** The row is the control, so the box inside it takes no touch and no focus. */
+const DECORATIVE = { 'aria-hidden': true, inert: true, pointerEvents: 'none' } as const;
+
 export function CheckboxRow({
   label,
   description,
@@ -22,28 +24,27 @@ export function CheckboxRow({
 }: CheckboxRowProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View className="flex-row items-center">
-      <Checkbox
-        aria-label={label}
-        value={isChecked}
-        onValueChange={onChange}
-        hitSlop={12}
-        color={isChecked ? colors.gradientEnd : colors.muted}
-        style={{ width: 24, height: 24, borderRadius: 6 }}
-      />
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onChange(!isChecked)}
-        className="min-h-12 flex-1 justify-center py-1 pl-3 active:opacity-60"
-      >
+    <Pressable
+      role="checkbox"
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+      className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-60"
+    >
+      <View {...DECORATIVE}>
+        <Checkbox
+          value={isChecked}
+          color={isChecked ? colors.gradientEnd : colors.muted}
+          style={{ width: 24, height: 24, borderRadius: 6 }}
+        />
+      </View>
+      <View className="flex-1">
         <Text>{label}</Text>
         {Boolean(description) && (
           <Text variant="caption" color="muted">
             {description}
           </Text>
         )}
-      </Pressable>
-    </View>
+      </View>
+    </Pressable>
   );
 }

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { openDemoFarm } from '../demo';
-import { buildDevServer, findFreePort, startDevServer } from './devServer';
+import { buildDevServer, findFreePort, ServerExitError, startDevServer } from './devServer';
 import { DEMO_CREDENTIALS } from '../demo/login';
 import { connectToServer } from '../node/services';
 
@@ -44,6 +44,6 @@ async function runDevelopment(): Promise<void> {
 }
 
 runDevelopment().catch((error: Error) => {
-  console.error(error.message);
+  if (!(error instanceof ServerExitError)) console.error(error.message);
   process.exitCode = 1;
 });

@@ -7,6 +7,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const STARTUP_TIMEOUT_MS = 120_000;
 
+/** The server exited while starting, and has printed the cause itself. */
+export class ServerExitError extends Error {}
+
 export interface DevServer {
   url: string;
   pid: number | undefined;
@@ -69,6 +72,8 @@ export async function startDevServer({
     if (response?.ok) return { url, pid: child.pid, stop };
     await sleep(100);
   }
+  if (child.exitCode !== null)
+    throw new ServerExitError(`The server exited with status ${child.exitCode}`);
   await stop();
-  throw new Error('The server did not start.');
+  throw new Error(`The server was not ready within ${STARTUP_TIMEOUT_MS} ms`);
 }

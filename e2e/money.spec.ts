@@ -50,6 +50,7 @@ test('the shared summary is a PDF with the profit of each batch', async ({
   const phone = await signInPhone();
   await phone.openScreen('Analytics');
   await phone.tapButton('Share summary');
+  await phone.tapButton('English');
 
   const { text } = await extractText(new Uint8Array(await phone.takeSharedPdf()), {
     mergePages: true,

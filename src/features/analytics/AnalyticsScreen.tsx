@@ -2,12 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, QueryView, Screen, ScreenContent } from '@/components/common';
+import { EmptyState, QueryView, Screen, ScreenContent, ScreenFooter } from '@/components/common';
+import { ExportStatus, LanguageSheet } from '@/components/documents';
 import { DateRangeFilter } from '@/components/forms';
 import { TunnelFilter } from '@/components/records';
 import { getAnalytics, type Analytics } from '@/db/queries/analytics';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { BatchEfficiencyCards, BatchProfitCard } from './BatchCards';
 import { CategoryCard, MonthlyCard, ProfitCard } from './MoneyCards';
@@ -47,15 +49,16 @@ export function AnalyticsScreen(): ReactNode {
   const [range, setRange] = useState(useDefaultRange());
   const [tunnelId, setTunnelId] = useState<string | null>(null);
   const analyticsQuery = useDatabaseQuery(getAnalytics, { range, tunnelId });
-  const { isSharing, shareSummary } = useShareSummary({ range, tunnelId });
+  const { state: exportState, shareSummary } = useShareSummary({ range, tunnelId });
+  const languageSheet = useDisclosure();
   return (
     <Screen
       title={t('analytics.title')}
       actions={[
-        {
-          icon: isSharing ? 'timer-sand' : 'share-variant',
+        exportState.status !== 'running' && {
+          icon: 'share-variant',
           label: t('analytics.share'),
-          onPress: shareSummary,
+          onPress: languageSheet.onOpen,
         },
       ]}
     >
@@ -70,6 +73,12 @@ export function AnalyticsScreen(): ReactNode {
           </ScreenContent>
         )}
       </QueryView>
+      {exportState.status !== 'idle' && (
+        <ScreenFooter>
+          <ExportStatus state={exportState} failureMessage={t('analytics.shareFailed')} />
+        </ScreenFooter>
+      )}
+      <LanguageSheet {...languageSheet} onSelect={shareSummary} />
     </Screen>
   );
 }

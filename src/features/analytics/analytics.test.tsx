@@ -78,6 +78,7 @@ test('the shared summary prints a typed name as text', async () => {
   await addExpense(100_00, { batchId: batch.batchId });
   const device = await renderApp(phone, { route: 'Analytics' });
   await pressButton('Share summary');
+  await pressButton('English');
   await waitFor(() => expect(device.documents[0]?.html).toContain('&lt;b&gt;Trial&lt;/b&gt;'));
 });
 
@@ -85,5 +86,6 @@ test('a failure to share is explained', async () => {
   const device = await renderApp(phone, { route: 'Analytics' });
   device.documentError = new Error('The disk is full');
   await pressButton('Share summary');
+  await pressButton('English');
   expect(await screen.findByText(/The summary could not be shared/)).toBeOnTheScreen();
 });

@@ -1,59 +1,38 @@
-import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
-
 import { getAnalytics, type AnalyticsFilter } from '@/db/queries/analytics';
-import { useDatabase, useFarmName } from '@/hooks/useFarm';
-import { useFeedback } from '@/hooks/useFeedback';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useRecord } from '@/hooks/useRecord';
-import { useServices } from '@/hooks/useServices';
+import { findRecord } from '@/db/queries/records';
+import { useDocumentExport, type ExportState } from '@/hooks/useDocumentExport';
 import { formatTunnelName } from '@/i18n/formatters';
 import { buildAnalyticsSummary } from '@/reports/analyticsSummary';
-import { renderWithFonts } from '@/reports/fonts';
+import type { ExportContext, ExportedDocument } from '@/reports/context';
+import type { Language } from '@/types/records';
 
 interface SummarySharing {
-  isSharing: boolean;
-  /** Opens the share sheet with a PDF. A second call meanwhile is ignored. */
-  shareSummary: () => void;
+  state: ExportState;
+  /** Opens the share sheet with a PDF. */
+  shareSummary: (language: Language) => void;
+}
+
+async function buildSummaryPdf(
+  context: ExportContext,
+  filter: AnalyticsFilter,
+): Promise<ExportedDocument> {
+  const { t, database } = context;
+  const { range, tunnelId } = filter;
+  const analytics = await database.read((db) => getAnalytics(db, filter));
+  const tunnel = await database.read((db) => findRecord(db, 'tunnel', tunnelId));
+  const tunnelName = tunnel ? formatTunnelName(tunnel) : t('common.allTunnels');
+  return {
+    type: 'pdf',
+    fileName: `farm-summary-${range.endDate}.pdf`,
+    report: buildAnalyticsSummary(analytics, { ...context, range, tunnelName }),
+  };
 }
 
 export function useShareSummary(filter: AnalyticsFilter): SummarySharing {
-  const { t } = useTranslation();
-  const { crashReporter, documents, fonts } = useServices();
-  const database = useDatabase();
-  const feedback = useFeedback();
-  const formatters = useFormatters();
-  const farmName = useFarmName();
-  const [language] = useLanguage();
-  const { range, tunnelId } = filter;
-  const tunnel = useRecord('tunnel', tunnelId);
-  const tunnelName = tunnel ? formatTunnelName(tunnel) : t('common.allTunnels');
-
-  const { isPending, mutate } = useMutation({
-    networkMode: 'always',
-    async mutationFn() {
-      const analytics = await database.read((db) => getAnalytics(db, filter));
-      const report = buildAnalyticsSummary(analytics, {
-        t,
-        formatters,
-        language,
-        farmName,
-        range,
-        tunnelName,
-      });
-      const fileName = `farm-summary-${range.endDate}.pdf`;
-      await documents.sharePdf(await renderWithFonts(report, fonts), fileName);
-    },
-    onError(error) {
-      crashReporter.reportError(error);
-      feedback.showAlert(t('analytics.shareFailed'));
-    },
-  });
+  const { state, startExport } = useDocumentExport();
   return {
-    isSharing: isPending,
-    shareSummary() {
-      if (!isPending) mutate();
-    },
+    state,
+    shareSummary: (language) =>
+      startExport((context) => buildSummaryPdf(context, filter), language),
   };
 }

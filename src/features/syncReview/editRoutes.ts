@@ -52,6 +52,8 @@ const EDIT_ROUTES: { [Type in RecordType]?: (record: StoredRecord<Type>) => Rout
     params: { loanId, repaymentId: id },
   }),
   subsidy: ({ id }) => ({ name: 'SubsidyForm', params: { subsidyId: id } }),
+  audit: ({ id }) => ({ name: 'Audit', params: { auditId: id } }),
+  auditItem: ({ auditId }) => ({ name: 'Audit', params: { auditId } }),
 };
 
 /** A deleted record cannot be edited. */

@@ -35,7 +35,7 @@ export function VolumeCharts({ volumes, week, weekStarts }: VolumeChartsProps): 
 
   return (
     <>
-      {tunnels.length > 1 && (
+      {tunnels.length > 0 && (
         <ChartCard title={t('water.byTunnel')} caption={formatDateRange(week)}>
           {tunnels.map(({ tunnelId, tunnel, weekMl }, index) => (
             <RankedBar

@@ -1,12 +1,14 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
+import type { CalendarDate } from '@/types/records';
+
 import { batches, plants, tunnels } from '../schema';
 import { isInList, isNotDeleted } from '../sql';
 
 /** The columns or values that say where and when a product was applied. */
 export type ApplicationScope = Record<'targetType' | 'targetId' | 'appliedAt', SQLWrapper | string>;
 
-export function toLocalDate(instant: SQLWrapper | string): SQL {
+export function toLocalDate(instant: SQLWrapper | string): SQL<CalendarDate> {
   return sql`date(${instant}, 'localtime')`;
 }
 

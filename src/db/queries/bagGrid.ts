@@ -54,8 +54,7 @@ function listDeadTunnelPlants(db: Db, tunnelId: string): Promise<PlacedPlant[]> 
         inArray(batchId, openBatches),
         isNotDeleted(plants),
         eq(plants.tunnelId, tunnelId),
-        // A literal, so that SQLite can choose the partial index.
-        sql`${health} = 'dead'`,
+        eq(health, 'dead'),
       ),
     )
     .orderBy(plants.seq);

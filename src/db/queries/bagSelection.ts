@@ -40,7 +40,7 @@ function buildEmptyCondition(db: Db): SQL {
     db
       .select({ one: sql`1` })
       .from(plants)
-      .where(and(eq(plants.bagId, bags.id), isLivingPlant)),
+      .where(and(eq(plants.tunnelId, bags.tunnelId), eq(plants.bagId, bags.id), isLivingPlant)),
   );
 }
 

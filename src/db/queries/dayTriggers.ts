@@ -5,8 +5,8 @@ import { addDays, toCalendarDate } from '@/domain/dates';
 import { buildTriggeredTask, type TaskData, type TaskTarget } from '@/domain/tasks';
 import type { CalendarDate } from '@/types/records';
 
-import { batches, plants, taskRules, tunnels, type Plant, type TaskRule } from '../schema';
-import { isLivingPlant, isNotDeleted } from '../sql';
+import { batches, plants, taskRules, tasks, tunnels, type Plant, type TaskRule } from '../schema';
+import { isInList, isLivingPlant, isNotDeleted } from '../sql';
 import type { Db } from '../types';
 import { listRecordsByIds } from './records';
 import { selectTunnelId } from './taskLocations';
@@ -64,8 +64,8 @@ export async function listPendingDayTasks(db: Db): Promise<DayTriggerTask[]> {
     .where(and(isNotNull(taskRules.triggerDaysAfterPlanting), isActiveRule));
   if (rules.length === 0) return [];
 
-  const targetIds = rules.map((rule) => rule.targetId);
-  const targetPlants = await listRecordsByIds(db, 'plant', targetIds);
+  const plantIds = rules.flatMap((rule) => (rule.targetType === 'plant' ? rule.targetId : []));
+  const targetPlants = await listRecordsByIds(db, 'plant', plantIds);
   const batchPlantings = await listBatchPlantings(db);
   const listPlantings = ({ targetType, targetId }: TaskRule): Planting[] =>
     targetType === 'plant'
@@ -74,6 +74,8 @@ export async function listPendingDayTasks(db: Db): Promise<DayTriggerTask[]> {
 
   const candidates = rules.flatMap((rule) => buildRuleTasks(rule, listPlantings(rule)));
   const taskIds = candidates.map(({ task }) => task.id);
-  const storedById = indexById(await listRecordsByIds(db, 'task', taskIds));
+  const storedById = indexById(
+    await db.select({ id: tasks.id }).from(tasks).where(isInList(tasks.id, taskIds)),
+  );
   return candidates.filter(({ task }) => !storedById.has(task.id));
 }

@@ -1,20 +1,15 @@
-import { and, eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 
 import { allocateTunnelCosts, selectTunnelPortions, type Occupancy } from '@/domain/allocation';
 import { groupBy, sumBy } from '@/domain/collections';
-import { toCalendarDate, type DateRange } from '@/domain/dates';
+import type { DateRange } from '@/domain/dates';
 import { multiplyAndDivide } from '@/domain/numbers';
+import type { CalendarDate } from '@/types/records';
 
-import {
-  applications,
-  expenses,
-  plants,
-  stockLots,
-  type Application,
-  type Product,
-} from '../schema';
+import { applications, expenses, plants, products, stockLots, type Product } from '../schema';
 import { isInList, isNotDeleted, sumOrZero } from '../sql';
 import type { Db } from '../types';
+import { toLocalDate } from './applicationCoverage';
 import { isAppliedBetween } from './applications';
 import { listRecordsByIds } from './records';
 import { getOccupiedScope } from './tunnelShares';
@@ -23,18 +18,37 @@ export interface ProductUse extends Pick<Product, 'id' | 'name' | 'unit'> {
   usedBaseUnits: number;
 }
 
-interface DoseCost extends Pick<Application, 'id' | 'targetId' | 'appliedAt'> {
+interface DoseTotal {
+  productId: string;
+  amount: number;
+}
+
+interface DoseCost {
+  id: string;
+  targetId: string;
+  date: CalendarDate;
   amountCents: number;
 }
 
-/** Lists each product's own total, largest first, so mass is never added to volume. */
-export async function listProductUse(
+function listFarmTotals(db: Db, condition: SQL | undefined): Promise<DoseTotal[]> {
+  const { productId, actualDoseBaseUnits } = applications;
+  // Naming the products lets SQLite sum each one from `applications_by_product` without a sort.
+  const productIds = db.select({ id: products.id }).from(products);
+  return db
+    .select({ productId, amount: sumOrZero(actualDoseBaseUnits) })
+    .from(applications)
+    .where(and(inArray(productId, productIds), condition))
+    .groupBy(productId);
+}
+
+async function listTunnelTotals(
   db: Db,
-  { range, tunnelId }: { range: DateRange; tunnelId: string | null },
+  condition: SQL | undefined,
+  tunnelId: string,
   occupancies: readonly Occupancy[],
-): Promise<ProductUse[]> {
+): Promise<DoseTotal[]> {
   const { productId, targetType, targetId } = applications;
-  const allDoses = await db
+  const totals = await db
     .select({
       productId,
       tunnelId: sql<string | null>`iif(${targetType} = 'tunnel', ${targetId}, ${plants.tunnelId})`,
@@ -43,9 +57,25 @@ export async function listProductUse(
     })
     .from(applications)
     .leftJoin(plants, and(eq(targetType, 'plant'), eq(plants.id, targetId)))
-    .where(and(isAppliedBetween(range.startDate, range.endDate), isNotDeleted(applications)))
+    .where(and(condition, or(ne(targetType, 'tunnel'), eq(targetId, tunnelId))))
     .groupBy((dose) => [dose.tunnelId, dose.batchId, dose.productId]);
-  const doses = selectTunnelPortions(allDoses, tunnelId, occupancies);
+  return selectTunnelPortions(totals, tunnelId, occupancies);
+}
+
+/** Lists each product's own total, largest first, so mass is never added to volume. */
+export async function listProductUse(
+  db: Db,
+  { range, tunnelId }: { range: DateRange; tunnelId: string | null },
+  occupancies: readonly Occupancy[],
+): Promise<ProductUse[]> {
+  const isInRange = and(
+    isAppliedBetween(range.startDate, range.endDate),
+    isNotDeleted(applications),
+  );
+  const doses =
+    tunnelId === null
+      ? await listFarmTotals(db, isInRange)
+      : await listTunnelTotals(db, isInRange, tunnelId, occupancies);
   const dosesByProduct = groupBy(doses, (dose) => dose.productId);
   const usedProducts = await listRecordsByIds(db, 'product', [...dosesByProduct.keys()]);
   return usedProducts
@@ -62,7 +92,7 @@ export async function listProductUse(
 async function listDoseCosts(db: Db, condition: SQL | undefined): Promise<DoseCost[]> {
   const { id, targetId, appliedAt, lotId, actualDoseBaseUnits } = applications;
   const doses = await db
-    .select({ id, targetId, appliedAt, lotId, actualDoseBaseUnits })
+    .select({ id, targetId, date: toLocalDate(appliedAt), lotId, actualDoseBaseUnits })
     .from(applications)
     .where(and(condition, isNotDeleted(applications)));
   const dosesByLot = groupBy(doses, (dose) => dose.lotId);
@@ -104,11 +134,7 @@ export async function getInputsUsedCents(
     and(inArray(targetId, tunnelIds), isAppliedBetween(range.startDate, range.endDate)),
   );
   const shares = allocateTunnelCosts(
-    tunnelDoses.map((dose) => ({
-      ...dose,
-      tunnelId: dose.targetId,
-      date: toCalendarDate(dose.appliedAt),
-    })),
+    tunnelDoses.map((dose) => ({ ...dose, tunnelId: dose.targetId })),
     occupancies,
   );
   return (

@@ -36,12 +36,26 @@ export interface PhiViolation extends PickingSummary {
   needsReason: boolean;
 }
 
-/** Narrows the index range to the batch's first and last harvest, with a margin for time zones. */
+/** Adds the batch's first and last harvest date. The limit makes SQLite read them once per target. */
+function selectHarvestedTargets(source: IntervalSource, batchIds: readonly string[]): SQL {
+  const selectDate = (aggregate: typeof min): SQL =>
+    sql`(select ${aggregate(harvests.date)} from ${harvests} where ${harvests.batchId} = ${COVERED_BATCH_ID})`;
+  return sql`(select *, ${selectDate(min)} as first_date, ${selectDate(max)} as last_date
+    from ${selectBatchTargets(source, batchIds)} limit -1) as batch_targets`;
+}
+
+/** Narrows the index range to the batch's harvest dates, with a margin for time zones. */
 function isNearHarvestPeriod(source: IntervalSource): SQL {
-  const selectDate = (aggregate: SQL): SQL =>
-    sql`(select ${aggregate} from ${harvests} where ${harvests.batchId} = ${COVERED_BATCH_ID})`;
-  return sql`${selectEndSeconds(source, 'phi')} >= unixepoch(${selectDate(min(harvests.date))}, '-1 day')
-    and ${source.appliedAt} < date(${selectDate(max(harvests.date))}, '+2 days')`;
+  return sql`${selectEndSeconds(source, 'phi')} >= unixepoch(first_date, '-1 day')
+    and ${source.appliedAt} < date(last_date, '+2 days')`;
+}
+
+/** Compares whole days and seconds, and leaves the exact boundaries to `isHarvestInWindow`. */
+function isHarvestNearWindow(source: IntervalSource): SQL {
+  const endSeconds = selectEndSeconds(source, 'phi');
+  return sql`${harvests.date} between ${toLocalDate(source.appliedAt)} and date(${endSeconds}, 'unixepoch', 'localtime')
+    and (${harvests.pickedAt} is null
+      or unixepoch(${harvests.pickedAt}) between unixepoch(${source.appliedAt}) and ${endSeconds})`;
 }
 
 async function listPickingWindows(
@@ -56,14 +70,13 @@ async function listPickingWindows(
         date: harvests.date,
         pickedAt: harvests.pickedAt,
       })
-      .from(selectBatchTargets(source, batchIds))
+      .from(selectHarvestedTargets(source, batchIds))
       .crossJoin(source.table)
       .crossJoin(harvests)
       .where(
         and(
           eq(harvests.batchId, COVERED_BATCH_ID),
-          sql`${harvests.date} between ${toLocalDate(source.appliedAt)}
-            and date(${selectEndSeconds(source, 'phi')}, 'unixepoch', 'localtime')`,
+          isHarvestNearWindow(source),
           isNotDeleted(harvests),
           isNearHarvestPeriod(source),
           // With the harvest's column, SQLite checks the plants only after a date has matched.

@@ -27,29 +27,47 @@ export type TaskGroupKey = Pick<TaskData, 'ruleId' | 'batchId' | 'dueDate' | 'st
 
 export const isOpenTask = sql`(${tasks.status} = 'open' and ${isNotDeleted(tasks)})`;
 
-/** Null for a plant task of a rule, so that only those tasks are grouped. */
-const ungroupedId = sql`iif(${tasks.ruleId} is null or ${tasks.batchId} is null, ${tasks}.rowid, null)`;
-
+/** Only the plant tasks of a rule are grouped, in the order of `tasks_by_status`, which needs no sort. */
 function selectGroups(condition: SQL | undefined): SQL {
+  const isMatch = and(isNotDeleted(tasks), condition);
+  const isGrouped = sql`(${tasks.ruleId} is not null and ${tasks.batchId} is not null)`;
   return sql`(
     select min(${tasks}.rowid) as first_rowid, count(*) as task_count from ${tasks}
-    where ${and(isNotDeleted(tasks), condition)}
-    group by ${tasks.status}, ${tasks.dueDate}, ${tasks.ruleId}, ${tasks.batchId}, ${ungroupedId})`;
+    where ${isMatch} and ${isGrouped}
+    group by ${tasks.status}, ${tasks.dueDate}, ${tasks.ruleId}, ${tasks.batchId}
+    union all
+    select ${tasks}.rowid, 1 from ${tasks} where ${isMatch} and not ${isGrouped})`;
 }
 
 /** Groups the tasks that match `condition`: open ones first, then by due date and target. */
+export async function getTaskGroupPage(
+  db: Db,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<{ groups: TaskGroup[]; totalCount: number }> {
+  const countedGroups = sql`(select *, count(*) over () as total_count from ${selectGroups(condition)})`;
+  const rows = await db
+    .select({
+      task: tasks,
+      taskCount: sql<number>`task_count`,
+      totalCount: sql<number>`total_count`,
+    })
+    .from(tasks)
+    .innerJoin(countedGroups, sql`${tasks}.rowid = first_rowid`)
+    .orderBy(sql`${tasks.status} != 'open'`, tasks.dueDate, tasks.batchId, tasks.targetId, tasks.id)
+    .limit(limit);
+  return {
+    groups: rows.map(({ task, taskCount }) => ({ taskCount, ...task })),
+    totalCount: rows[0]?.totalCount ?? 0,
+  };
+}
+
 export async function listTaskGroups(
   db: Db,
   condition: SQL | undefined,
   limit = NO_LIMIT,
 ): Promise<TaskGroup[]> {
-  const rows = await db
-    .select({ task: tasks, taskCount: sql<number>`task_count` })
-    .from(tasks)
-    .innerJoin(selectGroups(condition), sql`${tasks}.rowid = first_rowid`)
-    .orderBy(sql`${tasks.status} != 'open'`, tasks.dueDate, tasks.batchId, tasks.targetId, tasks.id)
-    .limit(limit);
-  return rows.map(({ task, taskCount }) => ({ ...task, taskCount }));
+  return (await getTaskGroupPage(db, condition, limit)).groups;
 }
 
 export async function countTaskGroups(db: Db, condition: SQL | undefined): Promise<number> {

@@ -12,6 +12,7 @@ import { countRows } from './records';
 import {
   buildTaskCards,
   countTaskGroups,
+  getTaskGroupPage,
   isInTaskGroup,
   isOpenTask,
   listCardTaskIds,
@@ -60,11 +61,11 @@ export async function getTodayOverview(
     gte(tasks.doneAt, combineDateAndTime(today)),
     lt(tasks.doneAt, combineDateAndTime(addDays(today, 1))),
   );
-  const groups = await listTaskGroups(db, isDue, limit);
+  const { groups, totalCount } = await getTaskGroupPage(db, isDue, limit);
   return {
     isFarmEmpty: await isFarmEmpty(db),
     cards: await buildTaskCards(db, groups),
-    openCount: groups.length < limit ? groups.length : await countTaskGroups(db, isDue),
+    openCount: totalCount,
     finishedCount: await countTaskGroups(db, isFinishedToday),
   };
 }

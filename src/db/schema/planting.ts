@@ -51,13 +51,15 @@ export const plants = sqliteTable(
     history: text('history', { mode: 'json' }).$type<PlantHistory>().notNull(),
   },
   (table) => [
-    index('plants_by_bag').on(table.bagId),
+    index('plants_by_bag').on(table.bagId, table.seq),
     index('plants_by_batch').on(
       table.batchId,
       table.deleted,
       table.tunnelId,
       table.plantedOn,
       table.endedOn,
+      table.stage,
+      table.health,
     ),
     index('plants_by_tunnel').on(
       table.tunnelId,
@@ -70,9 +72,6 @@ export const plants = sqliteTable(
     index('living_plants_by_tunnel_and_bag')
       .on(table.tunnelId, table.deleted, table.endedOn, table.bagId)
       .where(sql`ended_on is null`),
-    index('dead_plants_by_tunnel')
-      .on(table.tunnelId, table.deleted, table.batchId)
-      .where(sql`health = 'dead'`),
     index('plants_by_seedling')
       .on(table.seedlingId, table.deleted)
       .where(sql`seedling_id is not null`),

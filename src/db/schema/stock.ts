@@ -79,10 +79,17 @@ export const applications = sqliteTable(
     deleteReason: text('delete_reason'),
   },
   (table) => [
-    index('applications_by_lot').on(table.lotId, table.deleted, table.actualDoseBaseUnits),
+    index('applications_by_lot')
+      .on(table.lotId, table.actualDoseBaseUnits)
+      .where(sql`deleted = 0`),
     index('applications_by_applied_at').on(table.appliedAt),
     index('applications_by_target').on(table.targetId, table.appliedAt),
-    index('applications_by_product').on(table.productId, table.appliedAt),
+    index('applications_by_product').on(
+      table.productId,
+      table.appliedAt,
+      table.actualDoseBaseUnits,
+      table.deleted,
+    ),
     index('applications_by_tank').on(table.tankId),
     index('applications_by_irrigation_log').on(table.irrigationLogId, table.appliedAt),
     // Most rows are fertigation without intervals, which these indexes leave out.

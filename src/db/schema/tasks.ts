@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type {
@@ -49,9 +50,15 @@ export const tasks = sqliteTable(
     ),
     index('tasks_by_due_date').on(table.dueDate, table.type),
     index('tasks_by_target').on(table.targetId, table.status, table.dueDate),
-    index('tasks_by_batch').on(table.batchId, table.status, table.dueDate),
-    index('tasks_by_series').on(table.seriesId, table.status, table.deleted),
-    index('tasks_by_done_at').on(table.doneAt),
+    index('tasks_by_batch')
+      .on(table.batchId, table.status, table.dueDate)
+      .where(sql`batch_id is not null`),
+    index('tasks_by_series')
+      .on(table.seriesId, table.status, table.deleted)
+      .where(sql`series_id is not null`),
+    index('tasks_by_done_at')
+      .on(table.doneAt)
+      .where(sql`done_at is not null`),
   ],
 );
 export type Task = typeof tasks.$inferSelect;

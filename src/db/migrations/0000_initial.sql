@@ -369,11 +369,10 @@ CREATE TABLE `plants` (
 	`history` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `plants_by_bag` ON `plants` (`bag_id`);--> statement-breakpoint
-CREATE INDEX `plants_by_batch` ON `plants` (`batch_id`,`deleted`,`tunnel_id`,`planted_on`,`ended_on`);--> statement-breakpoint
+CREATE INDEX `plants_by_bag` ON `plants` (`bag_id`,`seq`);--> statement-breakpoint
+CREATE INDEX `plants_by_batch` ON `plants` (`batch_id`,`deleted`,`tunnel_id`,`planted_on`,`ended_on`,`stage`,`health`);--> statement-breakpoint
 CREATE INDEX `plants_by_tunnel` ON `plants` (`tunnel_id`,`deleted`,`ended_on`,`batch_id`,`stage`,`health`);--> statement-breakpoint
 CREATE INDEX `living_plants_by_tunnel_and_bag` ON `plants` (`tunnel_id`,`deleted`,`ended_on`,`bag_id`) WHERE ended_on is null;--> statement-breakpoint
-CREATE INDEX `dead_plants_by_tunnel` ON `plants` (`tunnel_id`,`deleted`,`batch_id`) WHERE health = 'dead';--> statement-breakpoint
 CREATE INDEX `plants_by_seedling` ON `plants` (`seedling_id`,`deleted`) WHERE seedling_id is not null;--> statement-breakpoint
 CREATE TABLE `applications` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -404,10 +403,10 @@ CREATE TABLE `applications` (
 	`delete_reason` text
 );
 --> statement-breakpoint
-CREATE INDEX `applications_by_lot` ON `applications` (`lot_id`,`deleted`,`actual_dose_base_units`);--> statement-breakpoint
+CREATE INDEX `applications_by_lot` ON `applications` (`lot_id`,`actual_dose_base_units`) WHERE deleted = 0;--> statement-breakpoint
 CREATE INDEX `applications_by_applied_at` ON `applications` (`applied_at`);--> statement-breakpoint
 CREATE INDEX `applications_by_target` ON `applications` (`target_id`,`applied_at`);--> statement-breakpoint
-CREATE INDEX `applications_by_product` ON `applications` (`product_id`,`applied_at`);--> statement-breakpoint
+CREATE INDEX `applications_by_product` ON `applications` (`product_id`,`applied_at`,`actual_dose_base_units`,`deleted`);--> statement-breakpoint
 CREATE INDEX `applications_by_tank` ON `applications` (`tank_id`);--> statement-breakpoint
 CREATE INDEX `applications_by_irrigation_log` ON `applications` (`irrigation_log_id`,`applied_at`);--> statement-breakpoint
 CREATE INDEX `manual_applications_by_product` ON `applications` (`product_id`,`applied_at`) WHERE irrigation_log_id is null;--> statement-breakpoint
@@ -610,9 +609,9 @@ CREATE TABLE `tasks` (
 CREATE INDEX `tasks_by_status` ON `tasks` (`status`,`deleted`,`due_date`,`rule_id`,`batch_id`,`repeat`);--> statement-breakpoint
 CREATE INDEX `tasks_by_due_date` ON `tasks` (`due_date`,`type`);--> statement-breakpoint
 CREATE INDEX `tasks_by_target` ON `tasks` (`target_id`,`status`,`due_date`);--> statement-breakpoint
-CREATE INDEX `tasks_by_batch` ON `tasks` (`batch_id`,`status`,`due_date`);--> statement-breakpoint
-CREATE INDEX `tasks_by_series` ON `tasks` (`series_id`,`status`,`deleted`);--> statement-breakpoint
-CREATE INDEX `tasks_by_done_at` ON `tasks` (`done_at`);--> statement-breakpoint
+CREATE INDEX `tasks_by_batch` ON `tasks` (`batch_id`,`status`,`due_date`) WHERE batch_id is not null;--> statement-breakpoint
+CREATE INDEX `tasks_by_series` ON `tasks` (`series_id`,`status`,`deleted`) WHERE series_id is not null;--> statement-breakpoint
+CREATE INDEX `tasks_by_done_at` ON `tasks` (`done_at`) WHERE done_at is not null;--> statement-breakpoint
 CREATE TABLE `fertigation_recipes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,

@@ -48,6 +48,15 @@ export async function getEditablePlants(db: Db, plantIds: readonly string[]): Pr
   return selectedPlants;
 }
 
+/** Only an empty bag is planted, so an `occupant` that did not enter with `plant` replaced it. */
+function isReplacement(occupant: Plant, plant: Plant): boolean {
+  return (
+    occupant.batchId !== plant.batchId ||
+    occupant.createdAt !== plant.createdAt ||
+    occupant.plantedOn > plant.plantedOn
+  );
+}
+
 /** Returns the ended plants whose bag was deleted, or was planted again after they ended. */
 async function getDisplacedPlantIds(db: Db, candidates: Plant[]): Promise<Set<string>> {
   const endedPlants = candidates.filter((plant) => !isLiving(plant));
@@ -64,7 +73,7 @@ async function getDisplacedPlantIds(db: Db, candidates: Plant[]): Promise<Set<st
 
   const isDisplaced = (plant: Plant): boolean =>
     deletedBagIds.has(plant.bagId) ||
-    (occupantsByBag.get(plant.bagId) ?? []).some((occupant) => occupant.batchId !== plant.batchId);
+    (occupantsByBag.get(plant.bagId) ?? []).some((occupant) => isReplacement(occupant, plant));
   return new Set(endedPlants.filter(isDisplaced).map((plant) => plant.id));
 }
 

@@ -1,11 +1,10 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, inArray, sql } from 'drizzle-orm';
 
-import { formatRowCode } from '@/domain/codes';
 import { isLiving } from '@/domain/plants';
 import type { BatchStatus } from '@/types/records';
 
-import { batches, crops, tunnels, type Batch, type Plant, type Tunnel } from '../schema';
-import { isNotDeleted } from '../sql';
+import { batches, crops, plants, tunnels, type Batch, type Plant, type Tunnel } from '../schema';
+import { isLivingPlant, isNotDeleted } from '../sql';
 import type { Db } from '../types';
 import { listPlantAndBagMatches } from './plantSearch';
 
@@ -39,12 +38,30 @@ export function listBatchOptions(db: Db, statuses: BatchStatus[]): Promise<Batch
     .orderBy(desc(eq(batches.status, 'active')), desc(batches.createdAt));
 }
 
-/** Lists the first living plants that match `searchText`, or those of each first row when it is blank. */
+async function findFirstPlantedTunnelCode(db: Db): Promise<string | undefined> {
+  const livingPlants = db
+    .select({ tunnelId: plants.tunnelId })
+    .from(plants)
+    .where(and(eq(plants.tunnelId, tunnels.id), isLivingPlant));
+  const [tunnel] = await db
+    .select({ code: tunnels.code })
+    .from(tunnels)
+    .where(exists(livingPlants))
+    .orderBy(TUNNEL_ORDER)
+    .limit(1);
+  return tunnel?.code;
+}
+
+/**
+ * Lists the first living plants that match `searchText`. A blank one matches the first planted
+ * tunnel, or else the plants without a bag.
+ */
 export async function listPlantOptions(
   db: Db,
   searchText: string,
 ): Promise<Pick<Plant, 'id' | 'code' | 'stage'>[]> {
-  const matches = await listPlantAndBagMatches(db, searchText.trim() || formatRowCode(1), {
+  const code = searchText.trim() || (await findFirstPlantedTunnelCode(db));
+  const matches = await listPlantAndBagMatches(db, code ?? '', {
     limit: MAX_PLANT_OPTIONS,
     isPlantsOnly: true,
   });

@@ -1,7 +1,5 @@
-import type { Stage } from '@/types/records';
-
 import { groupBy } from './collections';
-import { HEALTH_STATES, needsCare, STAGES, type PlantState } from './plants';
+import { HEALTH_STATES, needsCare, STAGES, type PlantState, type StageCounts } from './plants';
 
 export interface GridPlant extends PlantState {
   id: string;
@@ -25,8 +23,6 @@ export interface GridRow {
   /** Sorted by position. */
   bags: GridBag[];
 }
-
-export type StageCounts = Partial<Record<Stage, number>>;
 
 /** The totals of a tunnel or of one of its rows. */
 export interface Occupancy {

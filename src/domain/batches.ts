@@ -1,7 +1,8 @@
-import type { BatchStatus, CalendarDate, Stage } from '@/types/records';
+import type { BatchStatus, CalendarDate } from '@/types/records';
 
+import { countPlants } from './bagGrid';
 import { groupBy, sumBy } from './collections';
-import { isLiving, needsCare, STAGES, type PlantState } from './plants';
+import { isLiving, type PlantState, type StageCounts } from './plants';
 import { RuleError } from './ruleError';
 
 export const BATCH_STATUSES: readonly BatchStatus[] = ['active', 'planning', 'completed'];
@@ -31,34 +32,32 @@ export interface BatchPlantTotals {
   plantCount: number;
   livingCount: number;
   deadCount: number;
-  needsCareCount: number;
+  needCareCount: number;
   unplacedCount: number;
-  /** Living plants, by stage. A stage without plants is left out. */
-  stageCounts: { stage: Stage; plantCount: number }[];
+  /** Living plants, by stage. */
+  stageCounts: StageCounts;
   tunnels: (GroupTunnel & { plantCount: number })[];
   /** The first planting in a bag, which is day 0 of the batch. */
   firstPlantedOn: CalendarDate | null;
 }
 
-function countPlants(groups: readonly PlantGroup[]): number {
+function sumPlants(groups: readonly PlantGroup[]): number {
   return sumBy(groups, (group) => group.plantCount);
 }
 
 export function summarizePlantGroups(groups: readonly PlantGroup[]): BatchPlantTotals {
   const living = groups.filter(isLiving);
+  const { plantCount: livingCount, needCareCount, stageCounts } = countPlants(living);
   const plantingDates = groups.flatMap((group) => (group.tunnel ? group.firstPlantedOn : []));
   return {
-    plantCount: countPlants(groups),
-    livingCount: countPlants(living),
-    deadCount: countPlants(groups.filter((group) => group.health === 'dead')),
-    needsCareCount: countPlants(living.filter((group) => needsCare(group.health))),
-    unplacedCount: countPlants(living.filter((group) => !group.tunnel)),
-    stageCounts: STAGES.map((stage) => ({
-      stage,
-      plantCount: countPlants(living.filter((group) => group.stage === stage)),
-    })).filter(({ plantCount }) => plantCount > 0),
+    plantCount: sumPlants(groups),
+    livingCount,
+    deadCount: sumPlants(groups.filter((group) => group.health === 'dead')),
+    needCareCount,
+    unplacedCount: sumPlants(living.filter((group) => !group.tunnel)),
+    stageCounts,
     tunnels: [...groupBy(groups, (group) => group.tunnel?.id).values()].flatMap((members) =>
-      members[0].tunnel ? { ...members[0].tunnel, plantCount: countPlants(members) } : [],
+      members[0].tunnel ? { ...members[0].tunnel, plantCount: sumPlants(members) } : [],
     ),
     firstPlantedOn: plantingDates.sort()[0] ?? null,
   };

@@ -1,7 +1,8 @@
-import type { Health, Instant, PlantHistory, Stage } from '@/types/records';
+import type { CalendarDate, Health, Instant, PlantHistory, Stage } from '@/types/records';
 
-import { countDaysBetween, toCalendarDate } from './dates';
+import { combineDateAndTime, countDaysBetween, toCalendarDate } from './dates';
 import { getPreviousStage } from './plants';
+import { RuleError } from './ruleError';
 
 export type StageEvent = { kind: 'stage'; at: Instant; stage: Stage } & (
   | { change: 'planted' }
@@ -44,4 +45,29 @@ export function listHistoryEvents(history: PlantHistory): (StageEvent | HealthEv
     previous = state;
   }
   return events;
+}
+
+interface PlantDates {
+  plantedOn: CalendarDate;
+  stageChangedAt: Instant;
+  history: PlantHistory;
+}
+
+/** Returns the fields that change. A history that began before the plant had a bag is kept. */
+export function changePlantingDate(
+  plant: PlantDates,
+  plantedOn: CalendarDate,
+): Partial<PlantDates> {
+  const [initialState, ...laterStates] = plant.history;
+  const changeDates = laterStates.map(({ at }) => toCalendarDate(at));
+  if (changeDates.some((date) => date >= plant.plantedOn && date < plantedOn))
+    throw new RuleError('plants.errors.plantedAfterChange');
+  if (!initialState || toCalendarDate(initialState.at) !== plant.plantedOn) return { plantedOn };
+
+  const at = combineDateAndTime(plantedOn);
+  return {
+    plantedOn,
+    stageChangedAt: plant.stageChangedAt === initialState.at ? at : plant.stageChangedAt,
+    history: [{ ...initialState, at }, ...laterStates],
+  };
 }

@@ -41,6 +41,13 @@ export const SKIP_REASONS = [
 /** Why an action left a plant as it was. */
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
+export type StageCounts = Partial<Record<Stage, number>>;
+
+/** Lists the stages that have plants, in growth order. */
+export function listPresentStages(stageCounts: StageCounts): Stage[] {
+  return STAGES.filter((stage) => stageCounts[stage]);
+}
+
 export function getNextStage(stage: Stage): Stage | undefined {
   return STAGES[STAGES.indexOf(stage) + 1];
 }

@@ -1,7 +1,7 @@
 import { RuleError } from './ruleError';
 
-export const MAX_BAGS_PER_STEP = 10_000;
-export const MAX_ROWS_PER_STEP = 200;
+const MAX_BAGS_PER_STEP = 10_000;
+const MAX_ROWS_PER_STEP = 200;
 
 /** Returns how many bags fit in a row, or `null` without both measurements. */
 export function calculateRowCapacity(

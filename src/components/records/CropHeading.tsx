@@ -9,7 +9,7 @@ interface CropHeadingProps extends PropsWithChildren {
   recordId: string;
   illustration: string | null | undefined;
   title: string;
-  subtitle: string;
+  subtitle: string | null;
 }
 
 /** Heads the screen of a record that belongs to a crop. `children` go below `subtitle`. */
@@ -25,9 +25,11 @@ export function CropHeading({
       <CropPicture illustration={illustration} size={76} />
       <View className="flex-1 gap-0.5">
         <Text variant="heading">{title}</Text>
-        <Text variant="caption" color="muted">
-          {subtitle}
-        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        )}
         {children}
       </View>
       <SyncMark recordId={recordId} />

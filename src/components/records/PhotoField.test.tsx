@@ -4,11 +4,13 @@ import { listPlantIssues } from '@/db/queries/healthIssues';
 import { listPhotos } from '@/db/queries/photos';
 import { buildPlantedTunnel } from '@dev/testing/builders';
 import { FakeDevice } from '@dev/testing/fakeDevice';
+import { buildSowing } from '@dev/testing/nurseryBuilders';
 import { pressButton, renderApp } from '@dev/testing/renderApp';
 import { createTestPhone } from '@dev/testing/testPhone';
 
 let phone;
 let device;
+let farm;
 let plantIds;
 
 const openGallery = () =>
@@ -37,7 +39,8 @@ async function saveForm() {
 beforeEach(async () => {
   phone = await createTestPhone();
   device = new FakeDevice();
-  ({ plantIds } = await phone.write(buildPlantedTunnel, { bagsPerRow: 1 }));
+  farm = await phone.write(buildPlantedTunnel, { bagsPerRow: 1 });
+  plantIds = farm.plantIds;
 });
 
 test('a photo from the camera is saved with its form', async () => {
@@ -85,4 +88,17 @@ test('a photo removed from a saved record is deleted at once', async () => {
   await removePhoto();
   await screen.findByText('Photo removed');
   expect(await phone.read(listPhotos, plantIds)).toEqual([]);
+});
+
+test.each([
+  { route: 'TunnelForm', ownerType: 'tunnel', idParam: 'tunnelId' },
+  { route: 'BatchForm', ownerType: 'batch', idParam: 'batchId' },
+  { route: 'SowingForm', ownerType: 'seedling', idParam: 'seedlingId' },
+])('$route saves a photo with its $ownerType', async ({ route, ownerType, idParam }) => {
+  const ownerId = { ...farm, ...(await phone.write(buildSowing)) }[idParam];
+  await renderApp(phone, { route, params: { [idParam]: ownerId }, device });
+  await takePhoto();
+  await pressButton('Save');
+  await screen.findByText('Saved');
+  expect(await phone.read(listPhotos, [ownerId])).toMatchObject([{ ownerType }]);
 });

@@ -13,7 +13,7 @@ import { Field, Section } from '../common';
 import { useBoundField, type Binding, type BoundField } from '../forms';
 import { PhotoStrip } from './PhotoStrip';
 
-export function usePhotoIds(ownerId: string | undefined): string[] {
+function usePhotoIds(ownerId: string | undefined): string[] {
   const { data: photos = [] } = useDatabaseQuery(listPhotos, ownerId ? [ownerId] : []);
   return photos.filter((photo) => photo.ownerId === ownerId).map((photo) => photo.id);
 }

@@ -1,5 +1,7 @@
 export * from './BatchPicker';
 export * from './CameraPermissionGate';
+export * from './CareBadge';
+export * from './CropHeading';
 export * from './CropPicker';
 export * from './PhotoCapture';
 export * from './PhotoField';
@@ -7,6 +9,8 @@ export * from './PhotoStrip';
 export * from './PlantPickerSheet';
 export * from './plantAppearance';
 export * from './RecordPicker';
+export * from './ShortcutRow';
+export * from './StageBar';
 export * from './SyncMark';
 export * from './TargetPicker';
 export * from './TunnelPicker';

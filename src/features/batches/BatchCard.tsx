@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Card, Icon, ProgressRing, Text } from '@/components/common';
+import { Card, Icon, ProgressRing, Text } from '@/components/common';
 import { CropPicture } from '@/components/drawings';
-import { SyncMark } from '@/components/records';
+import { CareBadge, StageBar, StageLegend, SyncMark } from '@/components/records';
 import type { BatchSummary } from '@/db/queries/batches';
 import { NoEntryBadge } from '@/features/safety';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinParts } from '@/i18n/formatters';
 
-import { StageBar } from './StageBar';
 import { useBatchProgress } from './useBatchProgress';
 
 export function BatchCard({ batch }: { batch: BatchSummary }): ReactNode {
@@ -41,19 +40,18 @@ export function BatchCard({ batch }: { batch: BatchSummary }): ReactNode {
           <ProgressRing ratio={ratio} label={formatPercent(ratio)} />
         )}
       </View>
-      <StageBar totals={batch} />
+      {batch.livingCount > 0 && (
+        <>
+          <StageBar stageCounts={batch.stageCounts} />
+          <StageLegend stageCounts={batch.stageCounts} />
+        </>
+      )}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="caption" color="muted" className="shrink">
           {joinParts(size, caption)}
         </Text>
         <NoEntryBadge target={{ targetType: 'batch', targetId: batch.id }} />
-        {batch.needsCareCount > 0 && (
-          <Badge
-            tone="warning"
-            icon="alert-circle"
-            label={t('batches.needCareCount', { count: batch.needsCareCount })}
-          />
-        )}
+        {batch.needCareCount > 0 && <CareBadge count={batch.needCareCount} />}
       </View>
     </Card>
   );

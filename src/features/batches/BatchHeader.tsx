@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, ProgressRing, SummaryCard, type BadgeProps } from '@/components/common';
-import { CropHeading } from '@/components/records/CropHeading';
+import { CropHeading } from '@/components/records';
 import type { BatchSummary } from '@/db/queries/batches';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinParts } from '@/i18n/formatters';

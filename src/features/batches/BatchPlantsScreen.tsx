@@ -16,6 +16,7 @@ import {
 import { HEALTH_APPEARANCE, STAGE_ICONS, SyncMark } from '@/components/records';
 import { getBatchDetail } from '@/db/queries/batches';
 import { listBatchPlants, type BatchPlant } from '@/db/queries/batchPlants';
+import { listPresentStages } from '@/domain/plants';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePageLimit } from '@/hooks/usePageLimit';
@@ -60,7 +61,7 @@ export function BatchPlantsScreen({ route }: ScreenProps<'BatchPlants'>): ReactN
   const { limit, loadMore } = usePageLimit();
   const { data: batch } = useDatabaseQuery(getBatchDetail, batchId);
   const plantsQuery = useDatabaseQuery(listBatchPlants, { batchId, stage, searchText }, limit);
-  const stageOptions = (batch?.stageCounts ?? []).map(({ stage: value }) => ({
+  const stageOptions = listPresentStages(batch?.stageCounts ?? {}).map((value) => ({
     value,
     label: t(`common.stages.${value}`),
     icon: STAGE_ICONS[value],
@@ -69,7 +70,11 @@ export function BatchPlantsScreen({ route }: ScreenProps<'BatchPlants'>): ReactN
   return (
     <Screen title={batch?.name ?? t('batches.plants')}>
       <View className="gap-2 px-4 pb-2">
-        <SearchField value={searchText} onChangeText={setSearchText} />
+        <SearchField
+          placeholder={t('search.plants.placeholder')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
         <ChipGroup<Stage | 'all'>
           isScrollable
           label={t('batches.stage')}

@@ -10,12 +10,12 @@ import {
   StatRow,
   TextButton,
 } from '@/components/common';
+import { StageBar, StageLegend } from '@/components/records';
 import type { BatchSummary } from '@/db/queries/batches';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatTunnelName } from '@/i18n/formatters';
 
-import { StageBar } from './StageBar';
 import { useBatchLinks } from './useBatchLinks';
 
 /** The batch's plants by health, stage and tunnel, or the ways to add the first ones. */
@@ -56,16 +56,17 @@ export function BatchPlantsSection({ batch }: { batch: BatchSummary }): ReactNod
               ? { label: t('batches.growing'), value: formatNumber(batch.livingCount) }
               : { label: t('batches.planted'), value: formatNumber(batch.plantCount) },
             {
-              label: t('batches.needCare'),
-              value: formatNumber(batch.needsCareCount),
-              color: batch.needsCareCount > 0 ? 'warning' : 'text',
+              label: t('farm.totals.needCare'),
+              value: formatNumber(batch.needCareCount),
+              color: batch.needCareCount > 0 ? 'warning' : 'text',
             },
             { label: t('batches.dead'), value: formatNumber(batch.deadCount) },
           ]}
         />
         {batch.livingCount > 0 && (
           <Card>
-            <StageBar totals={batch} />
+            <StageBar stageCounts={batch.stageCounts} />
+            <StageLegend stageCounts={batch.stageCounts} />
           </Card>
         )}
         {batch.unplacedCount > 0 && (

@@ -2,8 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { endCrop } from '@/db/commands/batches';
 import { saveCrop } from '@/db/commands/crops';
+import { createUnplacedPlants } from '@/db/commands/planting';
 import { changePlants } from '@/db/commands/plants';
+import { saveCarePlanStep } from '@/db/commands/taskRules';
 import { listBatches } from '@/db/queries/batches';
+import { countTaskRules } from '@/db/queries/taskRules';
 import { buildActiveBatch, buildBatch, buildTunnel } from '@dev/testing/builders';
 import { fillField, pickDate, pickOption, pressButton, renderApp } from '@dev/testing/renderApp';
 import { createTestPhone } from '@dev/testing/testPhone';
@@ -112,5 +115,35 @@ describe('an active batch', () => {
     await screen.findByText('T1-R1-B01-1');
     await fillField('Search', 'b99');
     expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
+  });
+});
+
+describe('activating a batch whose crop has a care plan', () => {
+  let batchId;
+
+  beforeEach(async () => {
+    const batch = await phone.write(buildBatch);
+    batchId = batch.batchId;
+    const planting = { batchId, method: 'transplant', plantedOn: '2027-01-09', plantCount: 1 };
+    await phone.write(createUnplacedPlants, planting);
+    await phone.write(saveCarePlanStep, {
+      cropId: batch.cropId,
+      type: 'pruning',
+      triggerStage: 'flowering',
+    });
+    await renderApp(phone, { route: 'Batch', params: { batchId } });
+    await pressButton('Activate');
+  });
+
+  test('turns the steps into rules when the offer is accepted', async () => {
+    await pressButton('Use care plan');
+    await screen.findByText('Care plan added to the batch');
+    expect(await phone.read(countTaskRules, batchId)).toBe(1);
+  });
+
+  test('creates no rule when the offer is declined', async () => {
+    await pressButton('Not now');
+    await screen.findByText('Active');
+    expect(await phone.read(countTaskRules, batchId)).toBe(0);
   });
 });

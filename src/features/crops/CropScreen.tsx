@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   ListRow,
@@ -11,8 +10,8 @@ import {
   StatRow,
   Text,
 } from '@/components/common';
-import { CropPicture } from '@/components/drawings';
 import { Slot } from '@/components/extensions';
+import { CropHeading } from '@/components/records';
 import { getCropDetail } from '@/db/queries/crops';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -35,13 +34,12 @@ export function CropScreen({ route, navigation }: ScreenProps<'Crop'>): ReactNod
           ]}
         >
           <ScreenContent>
-            <View className="flex-row items-center gap-4">
-              <CropPicture illustration={crop.illustration} size={96} />
-              <View className="flex-1">
-                <Text variant="title">{crop.name}</Text>
-                {crop.scientificName !== null && <Text color="muted">{crop.scientificName}</Text>}
-              </View>
-            </View>
+            <CropHeading
+              recordId={cropId}
+              illustration={crop.illustration}
+              title={crop.name}
+              subtitle={crop.scientificName}
+            />
             <StatRow
               stats={[
                 { label: t('crops.nurseryDays'), value: String(crop.nurseryDays ?? '–') },

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, IconButton, OptionalPressable, Text } from '@/components/common';
-import { SyncMark } from '@/components/records';
+import { CareBadge, SyncMark } from '@/components/records';
 import { calculateOccupancy, type GridRow } from '@/domain/bagGrid';
 import { formatBagRange } from '@/domain/codes';
 import { joinParts } from '@/i18n/formatters';
 
-import { CareBadge } from './CareBadge';
 import { describeOccupancy } from './descriptions';
 import { OccupancyBar } from './OccupancyBar';
 

@@ -4,14 +4,13 @@ import { View } from 'react-native';
 
 import { Badge, Card, ProgressRing, Text } from '@/components/common';
 import { CropPicture, SceneDrawing } from '@/components/drawings';
-import { SyncMark } from '@/components/records';
+import { CareBadge, SyncMark } from '@/components/records';
 import type { TunnelSummary } from '@/db/queries/tunnels';
 import { NoEntryBadge } from '@/features/safety';
 import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatTunnelName, joinParts } from '@/i18n/formatters';
 
-import { CareBadge } from './CareBadge';
 import { describeDimensions, describeGrowth, describeOccupancy } from './descriptions';
 import { OccupancyBar } from './OccupancyBar';
 

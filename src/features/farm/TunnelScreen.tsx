@@ -11,7 +11,7 @@ import {
   Section,
 } from '@/components/common';
 import { Slot } from '@/components/extensions';
-import { PhotoGallery } from '@/components/records';
+import { PhotoGallery, StageLegend } from '@/components/records';
 import { getTunnelLayout, type TunnelLayout } from '@/db/queries/bagGrid';
 import type { GridRow } from '@/domain/bagGrid';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
@@ -19,7 +19,6 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatTunnelName } from '@/i18n/formatters';
 
-import { StageLegend } from './OccupancyBar';
 import { RowActionSheet } from './RowActionSheet';
 import { RowCard } from './RowCard';
 import { TunnelOverview } from './TunnelOverview';

@@ -36,6 +36,6 @@ export function describeGrowth(
 ): { text: string; ratio: number } | null {
   if (daysToHarvest === null) return null;
   const { dayNumber, ratio } = calculateGrowthProgress(plantedOn, daysToHarvest, today);
-  const key = dayNumber > daysToHarvest ? 'farm.day' : 'farm.dayOfTotal';
-  return { text: t(key, { dayNumber, daysToHarvest }), ratio };
+  const key = ratio === 1 ? 'batches.progress.day' : 'batches.progress.dayOfTotal';
+  return { text: t(key, { day: dayNumber, total: daysToHarvest }), ratio };
 }

@@ -9,6 +9,9 @@ import { TunnelFormScreen } from './forms/TunnelFormScreen';
 import { BagGridScreen } from './grid/BagGridScreen';
 import { TunnelScreen } from './TunnelScreen';
 
+export { DimensionFields } from './forms/DimensionFields';
+export { useLengthInput } from './forms/numberInputs';
+
 export const farmFeature: Feature = {
   tabs: [
     {

@@ -9,6 +9,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { SowingRow } from './SowingRow';
 
+/** A merge can leave seedlings in a deleted bed. Only its sowings open then. */
 export function BedCard({ bed }: { bed: BedSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -21,15 +22,23 @@ export function BedCard({ bed }: { bed: BedSummary }): ReactNode {
         icon="dots-grid"
         title={name}
         subtitle={t('nursery.bed.occupancy', { seedlingCount, capacity })}
-        trailing={<SyncMark recordId={bedId} />}
-        onPress={() => navigation.navigate('NurseryBed', { bedId })}
+        trailing={
+          bed.deleted ? (
+            <Badge tone="warning" icon="call-split" label={t('common.deleted')} />
+          ) : (
+            <SyncMark recordId={bedId} />
+          )
+        }
+        onPress={bed.deleted ? undefined : () => navigation.navigate('NurseryBed', { bedId })}
         control={
-          <IconButton
-            icon="plus"
-            variant="outlined"
-            label={t('nursery.bed.sowIn', { name })}
-            onPress={() => navigation.navigate('SowingForm', { bedId })}
-          />
+          !bed.deleted && (
+            <IconButton
+              icon="plus"
+              variant="outlined"
+              label={t('nursery.bed.sowIn', { name })}
+              onPress={() => navigation.navigate('SowingForm', { bedId })}
+            />
+          )
         }
       />
       <ProgressBar

@@ -17,12 +17,14 @@ export function BedPicker({
     <RecordPicker
       {...field}
       label={t('nursery.bed.title')}
-      options={beds.map(({ id, name, seedlingCount, capacity }) => ({
-        value: id,
-        label: name,
-        icon: 'dots-grid',
-        description: t('nursery.bed.occupancy', { seedlingCount, capacity }),
-      }))}
+      options={beds
+        .filter((bed) => !bed.deleted)
+        .map(({ id, name, seedlingCount, capacity }) => ({
+          value: id,
+          label: name,
+          icon: 'dots-grid',
+          description: t('nursery.bed.occupancy', { seedlingCount, capacity }),
+        }))}
       fallbackLabel={useRecord('nurseryBed', field.value)?.name}
       createAction={{
         label: t('nursery.bed.add'),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RankedBar } from '@/components/charts';
 import { Card, SummaryCard } from '@/components/common';
-import { CropHeading } from '@/components/records/CropHeading';
+import { CropHeading } from '@/components/records';
 import type { Sowing } from '@/db/queries/nursery';
 import {
   calculateGerminationRate,

@@ -73,3 +73,12 @@ test('a deleted sowing leaves its bed', async () => {
   await pressButton('Delete');
   expect(await screen.findByText('This bed is empty')).toBeOnTheScreen();
 });
+
+test('a bed that another phone deleted does not open', async () => {
+  await phone.write((transaction) => transaction.delete('nurseryBed', [bedId]));
+  await renderApp(phone);
+  await pressButton('Farm', 'tab');
+  await pressButton('Nursery', 'radio');
+  await screen.findByText('Deleted');
+  expect(screen.queryByRole('button', { name: /Bed A/ })).toBeNull();
+});

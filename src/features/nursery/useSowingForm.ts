@@ -26,7 +26,7 @@ export function useSowingForm(
   bedId: string | undefined,
 ): ValidatedForm<SowingValues, Required<SowingInput>> {
   const today = useToday();
-  const onlyBedId = beds.length === 1 ? beds[0]?.id : undefined;
+  const onlyBedId = beds.length === 1 ? beds.find((bed) => !bed.deleted)?.id : undefined;
   const form = useValidatedForm<SowingValues, Required<SowingInput>>(
     {
       bedId: sowing?.bedId ?? bedId ?? onlyBedId ?? null,

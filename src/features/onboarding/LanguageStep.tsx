@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
 
-import { Button, Icon, ListRow } from '@/components/common';
+import { Button, Icon, Text } from '@/components/common';
 import { updateFarm } from '@/db/commands/farm';
 import { useCommand } from '@/hooks/useCommand';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -23,20 +24,28 @@ export function LanguageStep(props: StepProps): ReactNode {
       scene="seedling"
       footer={<Button label={t('common.continue')} onPress={saveLanguage} />}
     >
-      {LANGUAGE_OPTIONS.map(({ value, label }) => (
-        <ListRow
-          key={value}
-          title={label}
-          onPress={() => setLanguage(value)}
-          trailing={
-            value === language ? (
-              <Icon name="check-circle" color="primary" />
-            ) : (
-              <Icon name="circle-outline" color="muted" />
-            )
-          }
-        />
-      ))}
+      <View role="radiogroup" aria-label={t('onboarding.language.title')} className="gap-2.5">
+        {LANGUAGE_OPTIONS.map(({ value, label }) => {
+          const isSelected = value === language;
+          return (
+            <Pressable
+              key={value}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => setLanguage(value)}
+              className={`min-h-16 flex-row items-center gap-3 rounded-2xl border px-4 py-3 active:opacity-70 ${isSelected ? 'border-primary bg-primaryContainer' : 'border-border bg-card'}`}
+            >
+              <Text variant="heading" className="flex-1">
+                {label}
+              </Text>
+              <Icon
+                name={isSelected ? 'check-circle' : 'circle-outline'}
+                color={isSelected ? 'primary' : 'muted'}
+              />
+            </Pressable>
+          );
+        })}
+      </View>
     </StepLayout>
   );
 }

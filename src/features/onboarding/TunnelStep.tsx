@@ -1,39 +1,33 @@
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/components/common';
-import {
-  FormNumberField,
-  FormTextField,
-  SubmitButton,
-  useSubmission,
-  useValidatedForm,
-} from '@/components/forms';
+import { FormTextField, SubmitButton, useSubmission, useValidatedForm } from '@/components/forms';
 import { createTunnel, updateTunnel, type TunnelInput } from '@/db/commands/tunnels';
 import { listTunnelOptions } from '@/db/queries/pickerOptions';
 import type { Transaction } from '@/db/types';
-import { MM_PER_LENGTH_UNIT } from '@/domain/units';
+import { deriveTunnelCode } from '@/domain/codes';
+import { DimensionFields, useLengthInput } from '@/features/farm';
 import { useDatabase } from '@/hooks/useFarm';
-import { useFormatters } from '@/hooks/useFormatters';
 
 import { StepLayout, type StepProps } from './StepLayout';
 
-/** Returning to this step corrects the tunnel instead of adding a second one. */
+/** Returning to this step corrects the tunnel and its code instead of adding a second one. */
 async function saveFirstTunnel(transaction: Transaction, input: TunnelInput): Promise<void> {
   const [existing] = await listTunnelOptions(transaction.db);
-  if (existing) await updateTunnel(transaction, existing.id, input);
+  const code = deriveTunnelCode(input.name, new Set());
+  if (existing) await updateTunnel(transaction, existing.id, { ...input, code });
   else await createTunnel(transaction, input);
 }
 
 export function TunnelStep(props: StepProps): ReactNode {
   const { t } = useTranslation();
   const database = useDatabase();
-  const unit = useFormatters().lengthUnits.long;
-  const lengthOptions = { scale: MM_PER_LENGTH_UNIT[unit], isPositive: true, max: 10_000 };
+  const length = useLengthInput('long');
   const form = useValidatedForm({ name: '', lengthMm: '', widthMm: '' }, (rules) => ({
     name: rules.requiredText(),
-    lengthMm: rules.optionalNumber(lengthOptions),
-    widthMm: rules.optionalNumber(lengthOptions),
+    lengthMm: rules.optionalNumber(length),
+    widthMm: rules.optionalNumber(length),
   }));
   const submission = useSubmission(form, {
     save: (input) => database.write((transaction) => saveFirstTunnel(transaction, input)),
@@ -53,22 +47,11 @@ export function TunnelStep(props: StepProps): ReactNode {
         control={form.control}
         name="name"
         label={t('onboarding.tunnel.name')}
-        placeholder="T1"
+        placeholder={t('farm.tunnel.nameExample')}
       />
-      <FieldRow>
-        <FormNumberField
-          control={form.control}
-          name="lengthMm"
-          label={t('onboarding.tunnel.length')}
-          suffix={unit}
-        />
-        <FormNumberField
-          control={form.control}
-          name="widthMm"
-          label={t('onboarding.tunnel.width')}
-          suffix={unit}
-        />
-      </FieldRow>
+      <FormProvider {...form}>
+        <DimensionFields />
+      </FormProvider>
     </StepLayout>
   );
 }

@@ -75,6 +75,12 @@ function useActionRows({ plant, isReadOnly }: PlantDetail): MenuRows {
         onPress: () => runPlantAction([plant.id], { type: 'revertStage' }),
       },
     !isWorkerMode && {
+      icon: 'calendar-edit',
+      tone: 'neutral',
+      title: t('plants.plantingDate.action'),
+      onPress: () => navigation.navigate('PlantingDateForm', { plantIds: [plant.id] }),
+    },
+    !isWorkerMode && {
       icon: 'trash-can-outline',
       tone: 'error',
       title: t('plants.menu.delete'),

@@ -46,7 +46,11 @@ export function PlantPhotoScreen({ navigation }: ScreenProps<'PlantPhoto'>): Rea
   return (
     <Screen title={t('plants.photo.title')}>
       <View className="px-4 pb-2">
-        <SearchField value={searchText} onChangeText={setSearchText} />
+        <SearchField
+          placeholder={t('search.plants.placeholder')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       </View>
       <QueryView query={plantsQuery}>
         {(plants) => (

@@ -30,7 +30,7 @@ function useAgeText({ plant, crop }: StageCardProps): string {
       t('common.dayCount', { count: progress.dayNumber }),
     );
   return joinParts(
-    t('plants.dayNumber', { number: progress.dayNumber }),
+    t('batches.progress.day', { day: progress.dayNumber }),
     progress.ratio < 1 &&
       plant.stage !== 'harvesting' &&
       t('plants.firstHarvest', { date: formatDate(progress.expectedHarvestDate) }),

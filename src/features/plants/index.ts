@@ -2,6 +2,7 @@ import type { Feature } from '@/components/extensions';
 
 import { MeasurementFormScreen } from './MeasurementFormScreen';
 import { PlantGrowthScreen } from './PlantGrowthScreen';
+import { PlantingDateFormScreen } from './PlantingDateFormScreen';
 import { PlantPhotoScreen } from './PlantPhotoScreen';
 import { PlantScreen } from './PlantScreen';
 import { PlantTimelineScreen } from './PlantTimelineScreen';
@@ -10,6 +11,7 @@ export { HealthSheet } from './HealthSheet';
 export { usePlantAction } from './usePlantAction';
 
 export const plantsFeature: Feature = {
+  ownerScreens: { PlantingDateForm: PlantingDateFormScreen },
   sharedScreens: {
     Plant: PlantScreen,
     PlantGrowth: PlantGrowthScreen,

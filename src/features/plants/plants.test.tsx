@@ -4,7 +4,7 @@ import { completeBatch, endCrop } from '@/db/commands/batches';
 import { changePlants } from '@/db/commands/plants';
 import { buildActiveBatch, buildPlantedTunnel } from '@dev/testing/builders';
 import { buildSpray } from '@dev/testing/inputBuilders';
-import { pressButton, renderApp } from '@dev/testing/renderApp';
+import { pickDate, pressButton, renderApp } from '@dev/testing/renderApp';
 import { createTestPhone } from '@dev/testing/testPhone';
 
 let phone;
@@ -125,4 +125,12 @@ test('a timeline filter without entries says so', async () => {
   await pressButton('See all');
   await pressButton('Issues', 'radio');
   expect(await screen.findByText('Nothing of this kind yet')).toBeOnTheScreen();
+});
+
+test('a corrected planting date changes the age', async () => {
+  await openPlant();
+  await pressButton('Correct planting date');
+  await pickDate('Planted on', '2027-01-02T12:00');
+  await pressButton('Save');
+  expect(await screen.findByText('Day 7 · First harvest about 18 Mar')).toBeOnTheScreen();
 });

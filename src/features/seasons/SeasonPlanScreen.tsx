@@ -13,7 +13,7 @@ import {
   SummaryCard,
   Text,
 } from '@/components/common';
-import { CropHeading } from '@/components/records/CropHeading';
+import { CropHeading } from '@/components/records';
 import { getSeasonPlanDetail, type SeasonPlanSummary } from '@/db/queries/seasonPlans';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Collapsible, FieldRow } from '@/components/common';
+import { Collapsible } from '@/components/common';
 import {
-  FormNumberField,
   FormScreen,
   FormTextField,
   RecordLoader,
@@ -22,6 +22,7 @@ import type { Confirmation } from '@/hooks/useFeedback';
 import type { Translate } from '@/i18n';
 import { formatTunnelName } from '@/i18n/formatters';
 
+import { DimensionFields } from './DimensionFields';
 import { useLengthInput } from './numberInputs';
 
 interface TunnelFormProps {
@@ -96,20 +97,9 @@ function TunnelForm({ tunnel, returnsToCaller }: TunnelFormProps): ReactNode {
         label={t('common.name')}
         placeholder={t('farm.tunnel.nameExample')}
       />
-      <FieldRow>
-        <FormNumberField
-          control={control}
-          name="lengthMm"
-          label={t('farm.tunnel.length')}
-          suffix={length.unit}
-        />
-        <FormNumberField
-          control={control}
-          name="widthMm"
-          label={t('farm.tunnel.width')}
-          suffix={length.unit}
-        />
-      </FieldRow>
+      <FormProvider {...form}>
+        <DimensionFields />
+      </FormProvider>
       <Collapsible
         title={t('common.moreDetails')}
         subtitle={t('farm.tunnel.moreDetails')}

@@ -10,6 +10,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { useBagActions } from './useBagActions';
+import { usePlantCorrections } from './usePlantCorrections';
 
 interface SelectionActionsProps {
   tunnelId: string;
@@ -45,6 +46,7 @@ export function SelectionActions({ tunnelId, bags, onDone }: SelectionActionsPro
   const moreSheet = useDisclosure();
   const { planting, labels, editing } = useBagActions(tunnelId, bags);
   const plantIds = listLivingPlants(bags).map((plant) => plant.id);
+  const corrections = usePlantCorrections(plantIds, onDone);
   const changePlants = (action: PlantAction): Promise<void> =>
     runPlantAction(plantIds, action, onDone);
 
@@ -84,6 +86,7 @@ export function SelectionActions({ tunnelId, bags, onDone }: SelectionActionsPro
             onPress: () => changePlants({ type: 'revertStage' }),
           },
           editing,
+          ...corrections,
         ]}
       />
     </>

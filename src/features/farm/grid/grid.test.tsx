@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { plantBags } from '@/db/commands/planting';
 import { changePlants } from '@/db/commands/plants';
+import { listRecordsByIds } from '@/db/queries/records';
 import { buildActiveBatch, buildTunnel } from '@dev/testing/builders';
-import { pressButton, renderApp } from '@dev/testing/renderApp';
+import { pickDate, pressButton, renderApp } from '@dev/testing/renderApp';
 import { createTestPhone } from '@dev/testing/testPhone';
 
 let phone;
@@ -137,4 +138,24 @@ test('a tunnel of 5,100 bags mounts only the cells near the screen', async () =>
   });
   await openGrid({ tunnelId });
   expect((await screen.findAllByLabelText(/^T2-R/)).length).toBeLessThan(1000);
+});
+
+test('the plants of a row are deleted after a confirmation', async () => {
+  await openGrid({ rowId: tunnel.rowIds[0] });
+  await pressButton('More actions');
+  await pressButton('Delete 4 plants');
+  await screen.findByText('Delete 4 plants?');
+  await pressButton('Delete');
+  expect(await screen.findByText('Seedling 4')).toBeOnTheScreen();
+});
+
+test('the planting date is corrected for the selected row only', async () => {
+  await openGrid({ rowId: tunnel.rowIds[0] });
+  await pressButton('More actions');
+  await pressButton('Correct planting date');
+  await pickDate('Planted on', '2027-01-02T12:00');
+  await pressButton('Save');
+  await screen.findByText('Saved');
+  const plants = await phone.read(listRecordsByIds, 'plant', batch.plantIds);
+  expect(plants.filter((plant) => plant.plantedOn === '2027-01-02')).toHaveLength(4);
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/common';
+import { Badge } from '../common';
 
 export function CareBadge({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();

@@ -40,7 +40,7 @@ const FRUITING_RECIPE: RecipePlan = {
 };
 
 const HISTORY_DAYS = 12 * 7;
-const FERTIGATION_INTERVAL_DAYS = 5;
+const FERTIGATION_INTERVAL_DAYS = 6;
 const FRUITING_AGE_DAYS = 40;
 const DRIPPER_ML_PER_MINUTE = 35;
 const UNWATERED_TODAY: DemoTunnelCode[] = ['T3', 'T4'];

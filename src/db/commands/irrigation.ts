@@ -15,6 +15,11 @@ export interface IrrigationInput extends RecordFields<'irrigationLog'> {
   recipeId: string | null;
 }
 
+interface ResolvedLog {
+  input: IrrigationInput;
+  doses: IngredientDose[];
+}
+
 /** Validates `input` and returns its doses. Records that `savedLog` already uses may be deleted. */
 async function resolveDoses(
   transaction: Transaction,
@@ -34,14 +39,17 @@ async function resolveDoses(
   return calculateIngredientDoses(items, volumeMl);
 }
 
+async function insertLog(transaction: Transaction, { input, doses }: ResolvedLog): Promise<string> {
+  const id = await transaction.create('irrigationLog', input);
+  await saveFertigation(transaction, { ...input, id }, doses);
+  return id;
+}
+
 export async function createIrrigationLog(
   transaction: Transaction,
   input: IrrigationInput,
 ): Promise<string> {
-  const doses = await resolveDoses(transaction, input);
-  const id = await transaction.create('irrigationLog', input);
-  await saveFertigation(transaction, { ...input, id }, doses);
-  return id;
+  return insertLog(transaction, { input, doses: await resolveDoses(transaction, input) });
 }
 
 /** Creates one log per input. A shortage reports the quantity that the whole round needs. */
@@ -50,10 +58,10 @@ export async function createIrrigationRound(
   inputs: readonly IrrigationInput[],
 ): Promise<void> {
   if (inputs.length === 0) throw new RuleError('water.errors.emptyRound');
-  const doses: IngredientDose[] = [];
-  for (const input of inputs) doses.push(...(await resolveDoses(transaction, input)));
-  await assertTotalStock(transaction.db, sumDosesByProduct(doses));
-  for (const input of inputs) await createIrrigationLog(transaction, input);
+  const logs: ResolvedLog[] = [];
+  for (const input of inputs) logs.push({ input, doses: await resolveDoses(transaction, input) });
+  await assertTotalStock(transaction.db, sumDosesByProduct(logs.flatMap((log) => log.doses)));
+  for (const log of logs) await insertLog(transaction, log);
 }
 
 /** Linked applications that the corrected log no longer has are deleted with `deleteReason`. */

@@ -37,14 +37,14 @@ export function VolumeCharts({ volumes, week, weekStarts }: VolumeChartsProps): 
     <>
       {tunnels.length > 0 && (
         <ChartCard title={t('water.byTunnel')} caption={formatDateRange(week)}>
-          {tunnels.map(({ tunnelId, tunnel, weekMl }, index) => (
+          {tunnels.map(({ tunnelId, tunnel, weekMl }) => (
             <RankedBar
               key={tunnelId}
               label={describeTunnel(t, tunnel)}
               value={weekMl}
               valueText={formatLitres(weekMl)}
               maxValue={maxWeekMl}
-              color={hasSeriesPerTunnel ? SERIES_COLORS[index] : undefined}
+              color="info"
               onPress={() => navigation.navigate('IrrigationLogs', { tunnelId })}
             />
           ))}

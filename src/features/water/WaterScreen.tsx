@@ -54,13 +54,11 @@ export function WaterScreen({ navigation }: ScreenProps<'Water'>): ReactNode {
         <View className="flex-row flex-wrap gap-2">
           <Button
             variant="secondary"
-            icon="flask-outline"
             label={t('water.recipes.title')}
             className="max-w-full grow"
             onPress={() => navigation.navigate('Recipes')}
           />
           <Button
-            icon="water-check"
             label={t('water.round.title')}
             className="max-w-full grow"
             onPress={() => navigation.navigate('IrrigationRound')}

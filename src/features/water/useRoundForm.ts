@@ -25,14 +25,17 @@ interface RoundLine extends Omit<RoundLineValues, 'volumeMl'> {
 
 export type RoundFormState = ValidatedForm<{ lines: RoundLineValues[] }, { lines: RoundLine[] }>;
 
+/** The tunnels that are due start selected and come first. */
 export function useRoundForm(tunnels: readonly TunnelWatering[]): RoundFormState {
   const { t } = useTranslation();
   const today = useToday();
-  const lines = tunnels.map((tunnel) => ({
-    ...getLastValues(tunnel),
-    tunnelId: tunnel.id,
-    isSelected: isWateringDue(tunnel, today),
-  }));
+  const lines = tunnels
+    .map((tunnel) => ({
+      ...getLastValues(tunnel),
+      tunnelId: tunnel.id,
+      isSelected: isWateringDue(tunnel, today),
+    }))
+    .sort((a, b) => Number(b.isSelected) - Number(a.isSelected));
 
   function parseVolume(input: string, { isSelected }: RoundLineValues): number {
     if (!isSelected) return 0;

@@ -10,10 +10,13 @@ import {
 import type { CalendarDate, Instant } from '@/types/records';
 
 import type { Translate } from '.';
+import { preventLineBreaks } from './lineBreaks';
 
 export interface DateFormatters {
   /** "9 Jan", with the year when it is not the current one. */
   formatDate(date: CalendarDate): string;
+  /** "9 Jan", in any year. */
+  formatDayAndMonth(date: CalendarDate): string;
   /** "9 Jan 2027" */
   formatFullDate(date: CalendarDate): string;
   /** "Saturday, 9 January" */
@@ -57,6 +60,7 @@ export function createDateFormatters(t: Translate, today: CalendarDate): DateFor
       const parts = getParts(date, 'shortMonths');
       return t(today.startsWith(parts.year) ? 'dates.dayMonth' : 'dates.dayMonthYear', parts);
     },
+    formatDayAndMonth: (date) => t('dates.dayMonth', getParts(date, 'shortMonths')),
     formatFullDate: (date) => t('dates.dayMonthYear', getParts(date, 'shortMonths')),
     formatLongDate: (date) =>
       `${getName('weekdays', getIsoWeekday(date))}, ${t('dates.dayMonth', getParts(date, 'months'))}`,
@@ -71,9 +75,8 @@ export function createDateFormatters(t: Translate, today: CalendarDate): DateFor
     formatShortWeekday: (isoWeekday) => getName('shortWeekdays', isoWeekday),
     formatTime(time) {
       const hour = Number(time.slice(0, 2));
-      return t(hour < 12 ? 'dates.beforeNoon' : 'dates.afterNoon', {
-        time: `${hour % 12 || 12}${time.slice(2)}`,
-      });
+      const key = hour < 12 ? 'dates.beforeNoon' : 'dates.afterNoon';
+      return preventLineBreaks(t(key, { time: `${hour % 12 || 12}${time.slice(2)}` }));
     },
     formatInstant: (instant) =>
       appendTime(formatters.formatRelativeDate(toCalendarDate(instant)), instant),

@@ -25,15 +25,17 @@ test.each([
 });
 
 test.each([
-  [78_050_000, 'Rs 780,500'],
-  [3330, 'Rs 33.30'],
-  [-8_600_000, '−Rs 86,000'],
+  [78_050_000, 'Rs\u00A0780,500'],
+  [3330, 'Rs\u00A033.30'],
+  [-8_600_000, '−Rs\u00A086,000'],
 ])('formatMoney shows %d cents as %s', (cents, expected) => {
   expect(buildFormatters().formatMoney(cents)).toBe(expected);
 });
 
 test('lengths follow the unit system', () => {
-  expect(buildFormatters({ unitSystem: 'imperial' }).formatLength(30_480, 'long')).toBe('100 ft');
+  expect(buildFormatters({ unitSystem: 'imperial' }).formatLength(30_480, 'long')).toBe(
+    '100\u00A0ft',
+  );
 });
 
 test('counts in messages are grouped', () => {

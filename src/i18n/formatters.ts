@@ -12,6 +12,7 @@ import type { CalendarDate } from '@/types/records';
 
 import type { Translate } from '.';
 import { createDateFormatters, type DateFormatters } from './dateFormatters';
+import { preventLineBreaks } from './lineBreaks';
 import { formatCompactNumber, formatNumber } from './numberFormat';
 
 export const CURRENCY_SYMBOLS: Record<string, string> = {
@@ -59,11 +60,17 @@ export function formatTunnelName({ code, name }: { code: string; name: string })
   return name.toUpperCase() === code ? name : joinParts(code, name);
 }
 
+export function formatWithUnit(value: number, unit: string, maxFractionDigits = 3): string {
+  return preventLineBreaks(`${formatNumber(value, maxFractionDigits)} ${unit}`);
+}
+
 export function createFormatters({ t, today, currency, unitSystem }: FormatOptions): Formatters {
   const currencySymbol = CURRENCY_SYMBOLS[currency] ?? currency;
   const lengthUnits = LENGTH_UNITS[unitSystem];
   const addSymbol = (cents: number, formatAmount: (amount: number) => string): string =>
-    `${cents < 0 ? '−' : ''}${currencySymbol} ${formatAmount(Math.abs(cents) / CENTS_PER_UNIT)}`;
+    preventLineBreaks(
+      `${cents < 0 ? '−' : ''}${currencySymbol} ${formatAmount(Math.abs(cents) / CENTS_PER_UNIT)}`,
+    );
 
   return {
     ...createDateFormatters(t, today),
@@ -74,11 +81,11 @@ export function createFormatters({ t, today, currency, unitSystem }: FormatOptio
     formatMoney: (cents) =>
       addSymbol(cents, (amount) => formatNumber(amount, 2, !Number.isInteger(amount))),
     formatCompactMoney: (cents) => addSymbol(cents, formatCompactNumber),
-    formatKilograms: (grams) => `${formatNumber(grams / GRAMS_PER_KG, 3)} kg`,
-    formatLitres: (millilitres) => `${formatNumber(millilitres / ML_PER_LITRE, 3)} L`,
+    formatKilograms: (grams) => formatWithUnit(grams / GRAMS_PER_KG, 'kg'),
+    formatLitres: (millilitres) => formatWithUnit(millilitres / ML_PER_LITRE, 'L'),
     formatLength(millimetres, size) {
       const unit = lengthUnits[size];
-      return `${formatNumber(Number(toInputText(millimetres, MM_PER_LENGTH_UNIT[unit])))} ${unit}`;
+      return formatWithUnit(Number(toInputText(millimetres, MM_PER_LENGTH_UNIT[unit])), unit, 2);
     },
   };
 }

@@ -13,7 +13,7 @@ function renderSign(name) {
   return renderDocument(buildDoorSign(restriction, { farmName: 'Hill View', language: 'en' }), '');
 }
 
-test.each(['No entry', 'ඇතුළු වීම තහනම්', 'உள்ளே செல்லத் தடை', 'Until 2 Jul 2027, 4:30 PM'])(
+test.each(['No entry', 'ඇතුළු වීම තහනම්', 'உள்ளே செல்லத் தடை', 'Until 2 Jul 2027, 4:30\u00A0PM'])(
   'the door sign says "%s"',
   (text) => {
     expect(renderSign('T3')).toContain(text);

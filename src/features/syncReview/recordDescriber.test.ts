@@ -38,17 +38,17 @@ function listEnumValues() {
 }
 
 test.each([
-  ['harvest', { marketableGrams: 92_500 }, '92.5 kg'],
-  ['harvest', { pricePerKgCents: 70_000 }, 'Rs 700'],
+  ['harvest', { marketableGrams: 92_500 }, '92.5\u00A0kg'],
+  ['harvest', { pricePerKgCents: 70_000 }, 'Rs\u00A0700'],
   ['harvest', { date: '2026-07-08' }, '8 Jul 2026'],
   ['task', { targetType: 'tunnel', targetId: 'tunnel' }, 'T1 · Upper terrace'],
   ['task', { repeatWeekdays: [1, 4] }, 'Mon, Thu'],
   ['application', { lotId: 'lot' }, 'Calcium nitrate · CN-7'],
-  ['stockAdjustment', { lotId: 'lot', deltaBaseUnits: -2_500_000 }, '−2.5 kg'],
+  ['stockAdjustment', { lotId: 'lot', deltaBaseUnits: -2_500_000 }, '−2.5\u00A0kg'],
   [
     'fertigationRecipe',
     { items: [{ productId: 'product', baseUnitsPer1000L: 2_000_000 }] },
-    'Calcium nitrate · 2 kg',
+    'Calcium nitrate · 2\u00A0kg',
   ],
   ['workerPayment', { halfDayCount: 11 }, '5.5'],
   ['loan', { rateBasisPoints: 1250 }, '12.5%'],

@@ -26,6 +26,7 @@ import { describeReopening, describeStockLeft, previewLine, type LinePreview } f
 import { buildTankRules } from './tankRules';
 import { toTankValues, type TankOutput } from './tankValues';
 import { useCurrentTimeDefault } from './useCurrentTimeDefault';
+import { useOverwriteConfirmation } from './useOverwriteConfirmation';
 import { useTankPrefill } from './useTankPrefill';
 
 export interface ApplicationFormProps {
@@ -44,7 +45,7 @@ function toTankInput(
     ...fields,
     ...target,
     appliedAt: combineDateAndTime(date, time),
-    lines: lines.map(({ prefilledIntervals, ...line }, index) => ({
+    lines: lines.map(({ prefilledIntervals, needsTypedIntervals, ...line }, index) => ({
       ...line,
       lotId: previews[index]?.lotId,
     })),
@@ -80,6 +81,7 @@ export function ApplicationForm({
     ...(isMix ? [] : stockTexts),
     ...describeReopening(t, formatters, previews, appliedAt),
   ];
+  const overwriteConfirmation = useOverwriteConfirmation(savedApplications);
   const prefill = useTankPrefill(form);
   useCurrentTimeDefault(form, tankId === undefined);
 
@@ -88,6 +90,7 @@ export function ApplicationForm({
       database.write((transaction) =>
         saveTank(transaction, { ...toTankInput(output, previews), tankId }),
       ),
+    getConfirmation: () => overwriteConfirmation,
     errorFields: { 'common.errors.futureDate': 'time' },
     onError(error) {
       if (!(error instanceof StockShortageError)) return false;

@@ -35,7 +35,7 @@ export function DoseFields({ hint, ...props }: LineProps & { hint?: string }): R
   const { form, index, preview } = props;
   const { t } = useTranslation();
   const calculator = useDisclosure();
-  const hasProduct = preview.product !== undefined || preview.lotId !== null;
+  const hasProduct = preview.productId !== null;
   const unitSwitch = hasProduct && <UnitSwitch {...props} />;
   const rateUnit = SMALL_UNITS[preview.unit];
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, ListRow } from '@/components/common';
+import { listApplicationLines } from '@/db/queries/applicationLines';
 import type { ApplicationDetail } from '@/db/queries/applications';
-import { getRecordSyncState } from '@/db/queries/syncState';
 import type { Application } from '@/db/schema';
 import {
   getIntervalEnd,
@@ -44,13 +44,16 @@ function IntervalRow({
   );
 }
 
-/** Shows the longest intervals of the tank, because they bind every product in it. */
+/** Shows the longest intervals of the tank and of its conflicting versions, because those apply. */
 export function IntervalRows({ application, tankApplications }: ApplicationDetail): ReactNode {
   const { t } = useTranslation();
-  const { data: syncState } = useDatabaseQuery(getRecordSyncState, application.id);
+  const ids = [application, ...tankApplications].map(({ id }) => id);
+  const { data: lines = [] } = useDatabaseQuery(listApplicationLines, ids);
+  const conflictingLines = lines.filter((line) => line.hasConflict);
+  const intervals = getLongestIntervals([...tankApplications, ...conflictingLines]);
   return (
     <>
-      {syncState === 'conflict' && (
+      {conflictingLines.length > 0 && (
         <Banner
           icon="call-split"
           tone="warning"
@@ -59,11 +62,7 @@ export function IntervalRows({ application, tankApplications }: ApplicationDetai
         />
       )}
       {INTERVAL_TYPES.map((type) => (
-        <IntervalRow
-          key={type}
-          type={type}
-          application={{ ...application, ...getLongestIntervals(tankApplications) }}
-        />
+        <IntervalRow key={type} type={type} application={{ ...application, ...intervals }} />
       ))}
     </>
   );

@@ -15,6 +15,7 @@ import { formatQuantity } from '@/i18n/quantityFormat';
 import type { ProductType } from '@/types/records';
 
 import type { LineProps } from './tankPreview';
+import type { TankPrefill } from './useTankPrefill';
 
 function LotChoice({
   form,
@@ -68,9 +69,8 @@ function LotChoice({
   );
 }
 
-export interface ProductFieldsProps extends LineProps {
+export interface ProductFieldsProps extends LineProps, Pick<TankPrefill, 'onProductChanged'> {
   preferredType?: ProductType;
-  onProductChanged: (index: number) => void;
 }
 
 export function ProductFields({
@@ -85,7 +85,9 @@ export function ProductFields({
         control={form.control}
         name={`lines.${index}.productId`}
         preferredType={preferredType}
-        onPicked={(productId) => productId !== preview.product?.id && onProductChanged(index)}
+        onPicked={(productId) =>
+          productId !== preview.productId && onProductChanged(index, preview.productId !== null)
+        }
       />
       {preview.product && <LotChoice {...line} product={preview.product} />}
     </View>

@@ -34,7 +34,7 @@ export function TankLines({
   const { t } = useTranslation();
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
-  const { onProductChanged, onTargetChanged } = prefill;
+  const { onProductChanged, onTargetPicked } = prefill;
 
   const renderFirstLine = (line: LineProps): ReactNode => (
     <>
@@ -44,7 +44,7 @@ export function TankLines({
         name="target"
         label={t('applications.target')}
         batchStatuses={['active', 'planning', 'completed']}
-        onPicked={onTargetChanged}
+        onPicked={onTargetPicked}
       />
       <DoseFields {...line} hint={doseHints[line.index]} />
       <FormChoiceField

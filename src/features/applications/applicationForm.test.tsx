@@ -9,7 +9,7 @@ import { buildSpray, buildStock } from '@dev/testing/inputBuilders';
 import { fillField, pickDate, pickOption, pressButton, renderApp } from '@dev/testing/renderApp';
 import { createTestPhone } from '@dev/testing/testPhone';
 
-let phone, target;
+let phone, farm, target;
 
 async function openForm(session) {
   const device = await renderApp(phone, { route: 'ApplicationForm', params: { target }, session });
@@ -31,7 +31,8 @@ async function saveForm() {
 
 beforeEach(async () => {
   phone = await createTestPhone();
-  target = { targetType: 'tunnel', targetId: (await phone.write(buildPlantedTunnel)).tunnelId };
+  farm = await phone.write(buildPlantedTunnel);
+  target = { targetType: 'tunnel', targetId: farm.tunnelId };
 });
 
 describe('the first use of a pesticide', () => {
@@ -181,9 +182,91 @@ describe('intervals prefilled from the last use', () => {
     expect(screen.getByLabelText('No harvest for')).toHaveDisplayValue('');
   });
 
-  test('do not replace a typed value when the target changes', async () => {
+  test('follow a change of the target within the crop', async () => {
+    await pickOption('Applied to', 'Red pepper');
+    expect(await screen.findByDisplayValue('7')).toBeOnTheScreen();
+  });
+
+  test('do not take the place of a typed value when the target changes', async () => {
     await fillField('No harvest for', '14');
     await pickOption('Applied to', 'Red pepper');
-    expect(screen.getByLabelText('No harvest for')).toHaveDisplayValue('14');
+    await pressButton('Save application');
+    expect(screen.getByLabelText('No harvest for')).toHaveDisplayValue('');
   });
+
+  test('are cleared when the tunnel did not hold the crop on the chosen date', async () => {
+    await pressButton('Time, operator and reason');
+    await pickDate('Date', '2027-01-02T12:00');
+    await waitFor(() => expect(screen.getByLabelText('No harvest for')).toHaveDisplayValue(''));
+  });
+});
+
+test.each(['tunnel', 'batch', 'plant'])(
+  'intervals prefill in a log opened from a %s',
+  async (targetType) => {
+    await phone.write(buildSpray, { ...target, reiHours: 12, phiDays: 7 });
+    const targetIds = { tunnel: farm.tunnelId, batch: farm.batchId, plant: farm.plantIds[0] };
+    target = { targetType, targetId: targetIds[targetType] };
+    await openForm();
+    await fillField('Actual dose', '100');
+    expect((await saveForm()).find((saved) => saved.targetType === targetType)).toMatchObject({
+      reiHours: 12,
+      phiDays: 7,
+    });
+  },
+);
+
+describe('typed intervals', () => {
+  beforeEach(async () => {
+    await phone.write(buildStock, { type: 'other' });
+    await phone.write(buildStock, { name: 'Mite spray', unit: 'mL' });
+    await openForm();
+    await fillSpray('1');
+  });
+
+  test('are required again after the target changes, whatever the product type', async () => {
+    await pickOption('Applied to', 'Red pepper');
+    await pressButton('Save application');
+    expect(await screen.findAllByText(/Copy this from the product label/)).toHaveLength(2);
+  });
+
+  test('can be typed again after the target changes', async () => {
+    await pickOption('Applied to', 'Red pepper');
+    await fillSpray('1');
+    expect(await saveForm()).toMatchObject([{ targetType: 'batch', reiHours: 24, phiDays: 7 }]);
+  });
+
+  test('stay when the same target is picked again', async () => {
+    await pickOption('Applied to', 'T1');
+    expect(screen.getByLabelText('No harvest for')).toHaveDisplayValue('7');
+  });
+
+  test('are cleared when the product changes', async () => {
+    await pickOption('Product', 'Mite spray');
+    expect(screen.getByLabelText('No harvest for')).toHaveDisplayValue('');
+  });
+});
+
+test('a dose in L is cleared when the product changes to one in mL', async () => {
+  await phone.write(buildStock);
+  await phone.write(buildStock, { name: 'Mite spray', unit: 'mL' });
+  await openForm();
+  await fillField('Actual dose', '1');
+  await pickOption('Product', 'Mite spray');
+  await waitFor(() => expect(screen.getByLabelText('Actual dose')).toHaveDisplayValue(''));
+});
+
+test("an open form asks before it replaces another phone's correction", async () => {
+  const { applicationId } = await phone.write(buildSpray, { ...target, phiDays: 7 });
+  const otherPhone = await phone.addPhone();
+  const device = await renderApp(phone, { route: 'ApplicationForm', params: { applicationId } });
+  await screen.findByText(/1\.9 L in stock/);
+  await otherPhone.write((transaction) =>
+    transaction.update('application', applicationId, { phiDays: 14, actualDoseBaseUnits: 500_000 }),
+  );
+  await otherPhone.synchronize();
+  await act(async () => device.setOnline(true));
+  await screen.findByText(/1\.5 L in stock/);
+  await pressButton('Save application');
+  expect(await screen.findByText('Changed on another phone')).toBeOnTheScreen();
 });

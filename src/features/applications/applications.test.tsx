@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { saveTank } from '@/db/commands/applications';
 import { listRecentApplications } from '@/db/queries/applications';
 import { buildPlantedTunnel } from '@dev/testing/builders';
-import { buildStock } from '@dev/testing/inputBuilders';
+import { buildSpray, buildStock } from '@dev/testing/inputBuilders';
 import { fillField, pressButton, renderApp } from '@dev/testing/renderApp';
-import { createTestPhone } from '@dev/testing/testPhone';
+import { createTestPhone, synchronizeAll } from '@dev/testing/testPhone';
 
 let phone;
 
@@ -61,6 +61,30 @@ test('a product without an interval shows that of its tank', async () => {
   );
   await renderApp(phone, { route: 'Application', params });
   expect(await screen.findByText('No entry for 24 hours')).toBeOnTheScreen();
+});
+
+test('an application in conflict shows the longer interval', async () => {
+  const { applicationId } = await applyFertilizers('Calcium nitrate');
+  const otherPhone = await phone.addPhone();
+  const setPhi = (transaction, phiDays) =>
+    transaction.update('application', applicationId, { phiDays });
+  await otherPhone.write(setPhi, 14);
+  phone.clock.setTime('2027-01-09T08:00');
+  await phone.write(setPhi, 7);
+  await synchronizeAll(otherPhone, phone);
+  await renderApp(phone, { route: 'Application', params: { applicationId } });
+  expect(await screen.findByText('No harvest for 14 days')).toBeOnTheScreen();
+});
+
+test('a batch shows its older applications on request', async () => {
+  const { batchId } = await phone.write(buildPlantedTunnel);
+  for (const day of [1, 2, 3, 4]) {
+    const appliedAt = `2027-01-0${day}T03:00:00.000Z`;
+    await phone.write(buildSpray, { targetType: 'batch', targetId: batchId, appliedAt });
+  }
+  await renderApp(phone, { route: 'Batch', params: { batchId } });
+  await pressButton('Show older');
+  expect(await screen.findByText('Spray · Red pepper · 1 Jan')).toBeOnTheScreen();
 });
 
 test('a filter that matches nothing says so', async () => {

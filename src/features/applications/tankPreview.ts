@@ -22,6 +22,8 @@ import type { LineValues, TankForm } from './tankValues';
 
 /** What a line would save as it is typed now. */
 export interface LinePreview extends Doses, Intervals {
+  productId: string | null;
+  /** Undefined also for a deleted product. */
   product: ProductStock | undefined;
   unit: ProductUnit;
   /** The chosen lot, or else the suggested one. */
@@ -52,6 +54,7 @@ export function previewLine(
   const reiHours = readTypedNumber(t, line.reiHours, { max: MAX_REI_HOURS }) ?? 0;
   const phiDays = readTypedNumber(t, line.phiDays, { max: MAX_PHI_DAYS }) ?? 0;
   return {
+    productId: line.productId,
     product,
     unit: line.unit,
     lotId,

@@ -36,11 +36,11 @@ function buildLineRules(
   }
 
   function createIntervalRule(max: number): FieldRule<number> {
-    return createFieldRule((input: string, { productId }: LineValues) => {
+    return createFieldRule((input: string, { productId, needsTypedIntervals }: LineValues) => {
       const interval = parseNumberField(t, input, { max });
       const product = products.find(({ id }) => id === productId);
       const isOptional = productId === null || (product && !requiresIntervals(product.type));
-      if (interval === null && !isOptional) {
+      if (interval === null && (needsTypedIntervals || !isOptional)) {
         throw new FieldError(t('applications.errors.intervalRequired'));
       }
       return interval ?? 0;
@@ -57,6 +57,7 @@ function buildLineRules(
     reiHours: createIntervalRule(MAX_REI_HOURS),
     phiDays: createIntervalRule(MAX_PHI_DAYS),
     prefilledIntervals: rules.anyValue(),
+    needsTypedIntervals: rules.anyValue(),
   };
 }
 

@@ -25,6 +25,8 @@ export interface LineValues extends Record<TypedLineField, string> {
   unit: ProductUnit;
   /** What the form filled in, to tell it from what was typed. */
   prefilledIntervals: Intervals | null;
+  /** Set when a change of the target discarded typed intervals. They are then required. */
+  needsTypedIntervals: boolean;
 }
 
 export interface TankValues extends Record<TypedTankField, string> {
@@ -54,11 +56,13 @@ export const EMPTY_LINE: LineValues = {
   reiHours: '',
   phiDays: '',
   prefilledIntervals: null,
+  needsTypedIntervals: false,
 };
 
 function toLineValues(application: Application): LineValues {
   const { id, productId, lotId, unit } = application;
   return {
+    ...EMPTY_LINE,
     applicationId: id,
     productId,
     lotId,
@@ -67,7 +71,6 @@ function toLineValues(application: Application): LineValues {
     actualDoseBaseUnits: toInputText(application.actualDoseBaseUnits, BASE_UNITS_PER_UNIT[unit]),
     reiHours: toInputText(application.reiHours),
     phiDays: toInputText(application.phiDays),
-    prefilledIntervals: null,
   };
 }
 

@@ -45,6 +45,11 @@ const workerModeScreens: ScreenCase[] = [
 
 const mergedFarmScreens: ScreenCase[] = [
   { name: 'today-review', route: 'Tabs' },
+  {
+    name: 'phi-violation',
+    route: 'Tabs',
+    prepare: (phone, t) => phone.tapButton(t('safety.violation.title')),
+  },
   { name: 'sync-status', route: 'SyncStatus' },
   { name: 'review', route: 'Review' },
   {

@@ -2,13 +2,15 @@ import type { Credentials } from '@/api/auth';
 import { saveTank } from '@/db/commands/applications';
 import { updateBatch } from '@/db/commands/batches';
 import { changePlants } from '@/db/commands/plants';
+import { saveBuyer } from '@/db/commands/sales';
 import { createTunnel, deleteTunnel } from '@/db/commands/tunnels';
 import { openAccount, type NodeFarm } from '@dev/node/account';
 import { connectToServer, createNodeServices } from '@dev/node/services';
 import { buildActiveBatch, buildPlantedTunnel, buildTunnel } from '@dev/testing/builders';
+import { buildPicking } from '@dev/testing/harvestBuilders';
 import { buildSpray } from '@dev/testing/inputBuilders';
 
-/** Lets two phones edit one farm offline, so that it has conflicts and merge problems. */
+/** Lets two phones edit one farm offline, into conflicts, merge problems and a PHI violation. */
 export async function seedMergedFarm(farm: NodeFarm, credentials: Credentials) {
   const { database } = farm;
   const { tunnelId, batchId, plantIds } = await database.write((transaction) =>
@@ -44,6 +46,8 @@ export async function seedMergedFarm(farm: NodeFarm, credentials: Credentials) {
   await database.write(async (transaction) => {
     await changePlants(transaction, plantIds, { type: 'advanceStage' });
     await updateBatch(transaction, batchId, { name: 'Red pepper, Maha' });
+    const buyerId = await saveBuyer(transaction, { name: 'Green Basket Stores' });
+    await buildPicking(transaction, { batchId, buyerId, lines: [{ kg: 80, price: 700 }] });
     await saveTank(transaction, { ...target, method: 'spray', lines: [line] });
     await transaction.update('application', applicationId, { phiDays: 7 });
     await createTunnel(transaction, { name: 'Lower terrace', code: 'T4' });

@@ -1,5 +1,5 @@
 import { combineDateAndTime } from './dates';
-import { getIntervalEnd, isHarvestInWindow } from './safety';
+import { getIntervalEnd, hasTimeOutsideWindows, isHarvestInWindow } from './safety';
 
 function buildWindow(phiDays, time = '16:00') {
   const appliedAt = combineDateAndTime('2027-07-01', time);
@@ -18,6 +18,14 @@ test.each([
 ])('a harvest on %s at %s is inside a 7 day PHI from 1 July 16:00: %s', (date, time, expected) => {
   const pickedAt = time && combineDateAndTime(date, time);
   expect(isHarvestInWindow({ date, pickedAt }, buildWindow(7))).toBe(expected);
+});
+
+test.each([
+  ['2027-07-01', true],
+  ['2027-07-04', false],
+  ['2027-07-08', true],
+])('%s has a time outside a 7 day PHI from 1 July 16:00: %s', (date, expected) => {
+  expect(hasTimeOutsideWindows(date, [buildWindow(7)])).toBe(expected);
 });
 
 test('a PHI of 0 has no window', () => {

@@ -59,3 +59,14 @@ export function isHarvestInWindow(
   if (pickedAt !== null) return appliedAt <= pickedAt && pickedAt < endsAt;
   return appliedAt < combineDateAndTime(addDays(date, 1)) && combineDateAndTime(date) < endsAt;
 }
+
+/** True when `date` begins or ends outside all of `windows`, so that its picking time decides. */
+export function hasTimeOutsideWindows(
+  date: CalendarDate,
+  windows: readonly IntervalWindow[],
+): boolean {
+  return ['00:00', '23:59'].some((time) => {
+    const harvest = { date, pickedAt: combineDateAndTime(date, time) };
+    return !windows.some((window) => isHarvestInWindow(harvest, window));
+  });
+}

@@ -7,6 +7,7 @@ import { DateRangeFilter } from '@/components/forms';
 import { TunnelFilter } from '@/components/records';
 import { getHarvestTotals, hasHarvests } from '@/db/queries/harvests';
 import { getPresetRange } from '@/domain/dateRanges';
+import type { DateRange } from '@/domain/dates';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -22,7 +23,8 @@ export function HarvestsScreen({ route, navigation }: ScreenProps<'Harvests'>): 
   const batchId = route.params?.batchId;
   const batch = useRecord('batch', batchId);
   const today = useToday();
-  const [range, setRange] = useState(getPresetRange(batchId ? 'allTime' : 'threeMonths', today));
+  const defaultRange = getPresetRange(batchId ? 'allTime' : 'threeMonths', today);
+  const [range = defaultRange, setRange] = useState<DateRange>();
   const [tunnelId, setTunnelId] = useState<string | null>(null);
   const filter = { range, batchId, tunnelId: tunnelId ?? undefined };
   const { data: totals } = useDatabaseQuery(getHarvestTotals, filter);

@@ -30,7 +30,7 @@ export function PickingForm({ pickingId, defaultValues }: PickingFormProps): Rea
   const form = useValidatedForm(defaultValues, buildHarvestRules);
   const { submission, phiWarning } = useHarvestSubmission(form, pickingId);
   const { control } = form;
-  const [batchId, lines] = useWatch({ control, name: ['batchId', 'lines'] });
+  const [batchId, date, lines] = useWatch({ control, name: ['batchId', 'date', 'lines'] });
   const isNew = pickingId === undefined;
 
   const { marketableGrams, revenueCents } = sumHarvestLines(
@@ -75,7 +75,7 @@ export function PickingForm({ pickingId, defaultValues }: PickingFormProps): Rea
         </Collapsible>
         {isNew && isWorkerMode && <TodayPickings />}
       </FormScreen>
-      <PhiWarningSheet {...phiWarning} />
+      <PhiWarningSheet {...phiWarning} date={date} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { Section } from '@/components/common';
 import { useOwnerAction } from '@/components/records';
 import { listProductStocks } from '@/db/queries/stock';
 import { listStockAlerts } from '@/domain/stock';
+import { WarningStack } from '@/features/safety';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -24,9 +25,11 @@ export function StockAlertsSection(): ReactNode {
   if (alertedProducts.length === 0) return null;
   return (
     <Section title={t('inventory.stock')} action={action}>
-      {alertedProducts.map((product) => (
-        <ProductRow key={product.id} product={product} />
-      ))}
+      <WarningStack>
+        {alertedProducts.map((product) => (
+          <ProductRow key={product.id} product={product} />
+        ))}
+      </WarningStack>
     </Section>
   );
 }

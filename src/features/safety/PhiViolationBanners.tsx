@@ -9,19 +9,22 @@ import {
   listPhiViolations,
   type PhiViolation,
 } from '@/db/queries/safetyViolations';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCommand } from '@/hooks/useCommand';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinParts } from '@/i18n/formatters';
 
-import { BannerStack } from './BannerStack';
 import { CheckFailedBanner } from './CheckFailedBanner';
+import { OverrideReasonBanner } from './OverrideReasonBanner';
 import { PhiWarningSheet } from './PhiWarningSheet';
+import { WarningStack } from './WarningStack';
 
 function MissingReasonBanner({ violation }: { violation: PhiViolation }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatKilograms } = useFormatters();
+  const navigation = useAppNavigation();
   const runCommand = useCommand();
   const sheet = useDisclosure();
   const { pickingId, batchName, buyerName, date, marketableGrams, windows } = violation;
@@ -48,7 +51,8 @@ function MissingReasonBanner({ violation }: { violation: PhiViolation }): ReactN
       <PhiWarningSheet
         {...sheet}
         windows={windows}
-        savedHarvestSummary={summary}
+        date={date}
+        savedHarvest={{ summary, onEdit: () => navigation.navigate('HarvestForm', { pickingId }) }}
         onOverride={saveReason}
       />
     </View>
@@ -60,29 +64,23 @@ export function PhiViolationBanners(): ReactNode {
   const { data: violations = [], isError, refetch } = useDatabaseQuery(listPhiViolations);
   if (isError) return <CheckFailedBanner onRetry={refetch} />;
   return (
-    <BannerStack>
+    <WarningStack>
       {violations
         .filter((violation) => violation.needsReason)
         .map((violation) => (
           <MissingReasonBanner key={violation.pickingId} violation={violation} />
         ))}
-    </BannerStack>
+    </WarningStack>
   );
 }
 
 /** For a picking inside a PHI, shows its override reasons or asks for one. */
 export function PhiViolationNotice({ pickingId }: { pickingId: string }): ReactNode {
-  const { t } = useTranslation();
   const { data: violation, isError, refetch } = useDatabaseQuery(findPhiViolation, pickingId);
   if (isError) return <CheckFailedBanner onRetry={refetch} />;
   if (!violation) return null;
   if (violation.needsReason) return <MissingReasonBanner violation={violation} />;
-  return (
-    <Banner
-      icon="timer-sand"
-      tone="warning"
-      title={t('safety.violation.title')}
-      message={t('safety.violation.reason', { reason: joinParts(...violation.reasons) })}
-    />
-  );
+  return violation.reasons.map((reason, index) => (
+    <OverrideReasonBanner key={index} pickingId={pickingId} reason={reason} />
+  ));
 }

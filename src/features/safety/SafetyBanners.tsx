@@ -9,9 +9,9 @@ import { useNow } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { Target } from '@/types/records';
 
-import { BannerStack } from './BannerStack';
 import { CheckFailedBanner } from './CheckFailedBanner';
 import { RestrictionBanner } from './RestrictionBanner';
+import { WarningStack } from './WarningStack';
 
 interface SafetyBannersProps {
   /** Defaults to the whole farm. */
@@ -35,7 +35,7 @@ export function NoHarvestBanners({ target }: SafetyBannersProps): ReactNode {
     refetch,
   } = useDatabaseQuery(listHarvestRestrictions, useNow(), target);
   if (isError) return <CheckFailedBanner onRetry={refetch} />;
-  return <BannerStack>{data.map(renderBanner)}</BannerStack>;
+  return <WarningStack>{data.map(renderBanner)}</WarningStack>;
 }
 
 export function SafetyBanners({ target }: SafetyBannersProps): ReactNode {

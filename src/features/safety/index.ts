@@ -4,6 +4,7 @@ import { PhiViolationBanners } from './PhiViolationBanners';
 import { NoEntryBanners, NoHarvestBanners } from './SafetyBanners';
 
 export { INTERVAL_APPEARANCE } from './appearance';
+export { WarningStack } from './WarningStack';
 export { formatIntervalEnd } from './formatIntervalEnd';
 export { NoEntryBadge, useClosedTunnelIds } from './NoEntryBadge';
 export { PhiViolationNotice } from './PhiViolationBanners';

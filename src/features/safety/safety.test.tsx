@@ -1,8 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { listPhiViolations } from '@/db/queries/safetyViolations';
 import { buildPlantedTunnel } from '@dev/testing/builders';
+import { buildPicking } from '@dev/testing/harvestBuilders';
 import { buildSpray } from '@dev/testing/inputBuilders';
-import { fillField, pressButton, renderApp } from '@dev/testing/renderApp';
+import { fillField, pickDate, pressButton, renderApp } from '@dev/testing/renderApp';
 import { createTestPhone } from '@dev/testing/testPhone';
 
 let phone, farm;
@@ -39,7 +41,9 @@ test('a worker can print the door sign', async () => {
   const device = await renderApp(phone, { session: { isWorkerMode: true } });
   await pressButton('No entry: T1');
   await pressButton('Print door sign');
-  await waitFor(() => expect(device.documents[0]?.html).toContain('Until 9 Jan 2027, 11:20 AM'));
+  await waitFor(() =>
+    expect(device.documents[0]?.html).toContain('Until 9 Jan 2027, 11:20\u00A0AM'),
+  );
 });
 
 test('a failed print says so', async () => {
@@ -73,10 +77,32 @@ describe('a harvest that turns out to be inside a PHI', () => {
     ).toBeOnTheScreen();
   });
 
+  test('leaves Today once its picking time is before the spray', async () => {
+    await pressButton('Harvested inside a waiting period');
+    await pressButton('Edit harvest');
+    await pickDate('Picking time', '2027-01-09T06:00');
+    await pressButton('Save harvest');
+    await screen.findByText('No entry: T1');
+    await waitFor(() => expect(screen.queryByText('Harvested inside a waiting period')).toBeNull());
+    expect(await phone.read(listPhiViolations)).toEqual([]);
+  });
+
   test('leaves Today once it has a reason', async () => {
     await pressButton('Harvested inside a waiting period');
     await fillField('Reason to harvest anyway', 'Buyer told, crates recalled');
     await pressButton('Save with this reason');
     await waitFor(() => expect(screen.queryByText('Harvested inside a waiting period')).toBeNull());
   });
+});
+
+test('an override reason can be corrected', async () => {
+  const pickingId = await phone.write(buildPicking, {
+    batchId: farm.batchId,
+    overrideReason: 'For sed',
+  });
+  await renderApp(phone, { route: 'Harvest', params: { pickingId } });
+  await pressButton('Reason: For sed');
+  await fillField('Reason to harvest anyway', 'For seed');
+  await pressButton('Save');
+  expect(await screen.findByText('Reason: For seed')).toBeOnTheScreen();
 });

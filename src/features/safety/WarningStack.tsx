@@ -5,8 +5,8 @@ import { TextButton } from '@/components/common';
 
 const COLLAPSED_COUNT = 3;
 
-/** Shows the first banners and folds the rest, so that a large farm's tasks stay in view. */
-export function BannerStack({ children }: { children: ReactNode[] }): ReactNode {
+/** Shows the first warnings and folds the rest, so that a large farm's tasks stay in view. */
+export function WarningStack({ children }: { children: ReactNode[] }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const hiddenCount = children.length - COLLAPSED_COUNT;

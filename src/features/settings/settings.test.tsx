@@ -55,6 +55,13 @@ test('signing out removes a farm that is fully synced', async () => {
   expect(deleteDatabase).toHaveBeenCalled();
 });
 
+test('signing out of an expired session keeps the farm on the phone', async () => {
+  const deleteDatabase = jest.spyOn(phone.services.sqlite, 'deleteDatabase');
+  await renderApp(phone, { route: 'Settings', session: { isExpired: true } });
+  await confirmSignOut(/^Sync has stopped, so/);
+  expect(deleteDatabase).not.toHaveBeenCalled();
+});
+
 test('signing out keeps unsynced changes for the next sign-in', async () => {
   await phone.write(saveCrop, { name: 'Okra', daysToHarvest: 50 });
   const device = await renderApp(phone, { route: 'Settings' });

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common';
-import { getSyncState } from '@/db/queries/syncState';
+import { getSyncState, getUnsyncedCounts } from '@/db/queries/syncState';
 import { MINUTE_MS } from '@/domain/dates';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -60,6 +60,24 @@ function FirstDownloadBanner(): ReactNode {
   );
 }
 
+/** A refused record is not sent again by itself, and other phones cannot warn about it. */
+function SyncErrorBanner(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isWorkerMode = useIsWorkerMode();
+  const count = useDatabaseQuery(getUnsyncedCounts).data?.errorCount ?? 0;
+  if (count === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-alert-outline"
+      title={t('syncReview.refused.title', { count })}
+      message={t(isWorkerMode ? 'syncReview.refused.askOwner' : 'syncReview.refused.message')}
+      onPress={isWorkerMode ? undefined : () => navigation.navigate('SyncStatus')}
+    />
+  );
+}
+
 function ReviewBanner(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -96,6 +114,7 @@ export function TodaySyncBanners(): ReactNode {
   return (
     <>
       <SyncStateBanners />
+      <SyncErrorBanner />
       {!isWorkerMode && <ReviewBanner />}
     </>
   );

@@ -66,6 +66,13 @@ test.each([
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
+test('Today leads to a refused change', async () => {
+  await refusePhoto(413, 'too_large');
+  await renderApp(phone);
+  await pressButton('1 change is only on this phone');
+  expect(await screen.findByText(/too large for the server/)).toBeOnTheScreen();
+});
+
 test('"Try again" sends a refused photo', async () => {
   await refusePhoto(413, 'quota_exceeded');
   await renderOnline({ route: 'SyncStatus' });

@@ -33,7 +33,7 @@ export interface TunnelShare {
 }
 
 /** Splits `total` into integers in proportion to `weights`. The first part takes the remainder. */
-export function splitByWeight(total: number, weights: readonly number[]): number[] {
+function splitByWeight(total: number, weights: readonly number[]): number[] {
   const weightSum = sumBy(weights, (weight) => weight);
   const parts = weights.map((weight) => Math.floor((total * weight) / weightSum));
   const remainder = total - sumBy(parts, (part) => part);

@@ -32,6 +32,11 @@ test('market names that differ only in case share a series', () => {
   expect(series).toEqual([{ market: 'Dambulla', prices: [450_00] }]);
 });
 
+test('a starter market that was saved in two languages has one series', () => {
+  const { series } = buildPriceTrend([buildSample({}), buildSample({ market: 'தம்புள்ளை' })]);
+  expect(series).toHaveLength(1);
+});
+
 test.each([
   [45, 'day'],
   [46, 'isoWeek'],

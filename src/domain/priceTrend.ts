@@ -3,6 +3,7 @@ import type { CalendarDate } from '@/types/records';
 import { groupBy, sumBy } from './collections';
 import { getPeriodRange } from './dates';
 import { multiplyAndDivide } from './numbers';
+import { translateMarket } from './starterMarkets';
 import { GRAMS_PER_KG } from './units';
 
 const MAX_POINT_COUNT = 45;
@@ -50,7 +51,10 @@ export function buildPriceTrend(samples: readonly PriceSample[]): PriceTrend {
     ) ?? 'month';
   const dates = listStartDates(interval);
 
-  const samplesByMarket = groupBy(samples, (sample) => sample.market?.toLowerCase());
+  const samplesByMarket = groupBy(
+    samples,
+    ({ market }) => market && translateMarket(market, 'en').toLowerCase(),
+  );
   const series = [...samplesByMarket.values()].map((marketSamples) => {
     const samplesByDate = groupBy(marketSamples, ({ date }) => getIntervalStart(date, interval));
     return {

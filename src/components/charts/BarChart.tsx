@@ -3,7 +3,7 @@ import { VictoryBar } from 'victory-native';
 
 import { ChartFrame, type ChartProps, type Plot } from './ChartFrame';
 
-const MAX_BAR_PITCH = 18;
+const MAX_BAR_PITCH = 32;
 
 function renderBars({ victoryProps, slotWidth, series }: Plot): ReactElement[] {
   const pitch = Math.min(MAX_BAR_PITCH, (slotWidth * 0.75) / series.length);

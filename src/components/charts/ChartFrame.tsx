@@ -1,18 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/useTheme';
-import { formatCompactNumber } from '@/i18n/numberFormat';
 import { SERIES_COLORS, type ColorName } from '@/theme/colors';
 
 import { EmptyState, Legend, Text } from '../common';
-import { calculateTicks, selectLabelIndexes } from './scale';
+import { GridLines, LabelAxis, PLOT_HEIGHT, PLOT_PADDING, ValueAxis } from './ChartAxes';
+import { calculateOffsets, calculateTicks, getTickDomain, MIN_SLOT_WIDTH } from './scale';
+import { TouchColumns } from './TouchColumns';
 
-const HEIGHT = 160;
-const VERTICAL_PADDING = 10;
-const CHARACTER_WIDTH = 7.5;
+const MAX_HIGHLIGHT_WIDTH = 88;
 
 export interface ChartSeries {
   name: string;
@@ -22,7 +21,10 @@ export interface ChartSeries {
 }
 
 export interface ChartProps {
+  /** Name the touched point, and each point in the text alternative. */
   labels: readonly string[];
+  /** Shorter forms of `labels`, such as dates without the year. */
+  axisLabels?: readonly string[];
   series: readonly ChartSeries[];
   /** Formats the touched value and the text alternative. */
   formatValue: (value: number) => string;
@@ -45,24 +47,18 @@ export interface Plot {
   series: { color: string; points: { x: number; y: number }[] }[];
 }
 
-/**
- * The axes, touch targets and legend around a plot. Labels are React Native text, because
- * Android draws SVG text cluster by cluster and breaks Sinhala and Tamil.
- */
+/** The axes, touch targets and legend around a plot. */
 export function ChartFrame({
+  labels,
+  axisLabels = labels,
+  series,
+  formatValue,
+  axisScale = 1,
+  positions = labels.map((_, index) => index),
   renderPlot,
-  ...props
 }: ChartProps & { renderPlot: (plot: Plot) => ReactElement[] }): ReactNode {
-  const {
-    labels,
-    series,
-    formatValue,
-    axisScale = 1,
-    positions = labels.map((_, index) => index),
-  } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const [touchedIndex, setTouchedIndex] = useState(Infinity);
 
@@ -71,46 +67,31 @@ export function ChartFrame({
     return <EmptyState isCompact scene="chart" title={t('common.noChartData')} />;
 
   const ticks = calculateTicks(values.map((value) => value / axisScale));
-  const minY = Math.min(...ticks);
-  const maxY = Math.max(minY + 1, ...ticks);
-  const getTop = (tick: number): number =>
-    VERTICAL_PADDING + ((maxY - tick) / (maxY - minY)) * (HEIGHT - 2 * VERTICAL_PADDING);
-
+  const offsets = calculateOffsets(positions, width);
   const slotWidth = width / labels.length;
-  const margin = Math.max(6, slotWidth / 2);
-  const [firstPosition = 0] = positions;
-  const span = (positions.at(-1) ?? 0) - firstPosition;
-  const offsets = positions.map(
-    (position) => margin + ((position - firstPosition) / (span || 1)) * (width - 2 * margin),
-  );
-  const getOffset = (index: number): number => offsets[index] ?? 0;
-
   const selectedIndex = Math.min(touchedIndex, labels.length - 1);
-  const labelWidth =
-    (Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH + 12) * fontScale;
-  const axisWidth = 42 * fontScale;
-  const getColor = (seriesIndex: number): string =>
-    colors[
-      series[seriesIndex]?.color ?? SERIES_COLORS[seriesIndex % SERIES_COLORS.length] ?? 'primary'
-    ];
-  const describeValue = ({ name, values: seriesValues }: ChartSeries, index: number): string => {
-    const value = seriesValues[index];
-    return typeof value === 'number' ? `${name}: ${formatValue(value)}` : name;
+  const highlightWidth = Math.min(Math.max(slotWidth, MIN_SLOT_WIDTH), MAX_HIGHLIGHT_WIDTH);
+
+  const getColor = ({ color }: ChartSeries, seriesIndex: number): string =>
+    colors[color ?? SERIES_COLORS[seriesIndex % SERIES_COLORS.length] ?? 'primary'];
+  const describeValue = (entry: ChartSeries, index: number): string => {
+    const value = entry.values[index];
+    return typeof value === 'number' ? `${entry.name}: ${formatValue(value)}` : entry.name;
   };
 
   const plot: Plot = {
     victoryProps: {
       standalone: false,
       width,
-      height: HEIGHT,
-      padding: { top: VERTICAL_PADDING, bottom: VERTICAL_PADDING },
-      domain: { x: [0, width], y: [minY, maxY] },
+      height: PLOT_HEIGHT,
+      padding: { top: PLOT_PADDING, bottom: PLOT_PADDING },
+      domain: { x: [0, width], y: getTickDomain(ticks) },
     },
     slotWidth,
     series: series.map((entry, seriesIndex) => ({
-      color: getColor(seriesIndex),
+      color: getColor(entry, seriesIndex),
       points: entry.values.flatMap((value, index) =>
-        value === null ? [] : { x: getOffset(index), y: value / axisScale },
+        value === null ? [] : { x: offsets[index] ?? 0, y: value / axisScale },
       ),
     })),
   };
@@ -120,83 +101,41 @@ export function ChartFrame({
       <View aria-live="polite">
         <Text variant="label">{labels[selectedIndex]}</Text>
         <Legend
-          entries={series.map((entry, index) => ({
+          entries={series.map((entry, seriesIndex) => ({
             label: describeValue(entry, selectedIndex),
-            color: getColor(index),
+            color: getColor(entry, seriesIndex),
           }))}
         />
       </View>
-      <View className="flex-row" style={{ height: HEIGHT + 20 * fontScale }}>
-        <View aria-hidden style={{ width: axisWidth }}>
-          {ticks.map((tick) => (
-            <Text
-              key={tick}
-              variant="small"
-              color="muted"
-              className="absolute right-1.5"
-              style={{ top: getTop(tick) - 8 * fontScale }}
-            >
-              {formatCompactNumber(tick)}
-            </Text>
-          ))}
-        </View>
+      <View className="flex-row">
+        <ValueAxis ticks={ticks} />
         <View className="flex-1" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-          {width > 0 && (
-            <View aria-hidden>
-              <Svg width={width} height={HEIGHT}>
-                <Rect
-                  x={getOffset(selectedIndex) - Math.min(margin, 28)}
-                  width={2 * Math.min(margin, 28)}
-                  height={HEIGHT}
-                  rx={6}
-                  fill={colors.input}
-                />
-                {ticks.map((tick) => (
-                  <Line
-                    key={tick}
-                    x1={0}
-                    x2={width}
-                    y1={getTop(tick)}
-                    y2={getTop(tick)}
-                    stroke={tick === 0 && minY < 0 ? colors.muted : colors.border}
+          <View aria-hidden>
+            <View style={{ height: PLOT_HEIGHT }}>
+              {width > 0 && (
+                <Svg width={width} height={PLOT_HEIGHT}>
+                  <Rect
+                    x={(offsets[selectedIndex] ?? 0) - highlightWidth / 2}
+                    width={highlightWidth}
+                    height={PLOT_HEIGHT}
+                    rx={6}
+                    fill={colors.input}
                   />
-                ))}
-                {renderPlot(plot)}
-              </Svg>
-              {selectLabelIndexes(offsets, labelWidth).map((index) => (
-                <Text
-                  key={index}
-                  variant="small"
-                  color="muted"
-                  className="absolute text-center"
-                  style={{
-                    top: HEIGHT,
-                    width: labelWidth + 16,
-                    left: Math.min(getOffset(index) - labelWidth / 2, width - labelWidth + 6) - 8,
-                  }}
-                >
-                  {labels[index]}
-                </Text>
-              ))}
+                  <GridLines ticks={ticks} width={width} />
+                  {renderPlot(plot)}
+                </Svg>
+              )}
             </View>
-          )}
-          {labels.map((label, index) => {
-            const left = index === 0 ? 0 : (getOffset(index - 1) + getOffset(index)) / 2;
-            const right =
-              index === labels.length - 1 ? width : (getOffset(index) + getOffset(index + 1)) / 2;
-            return (
-              <Pressable
-                key={index}
-                role="button"
-                aria-label={[label, ...series.map((entry) => describeValue(entry, index))].join(
-                  ', ',
-                )}
-                onPress={() => setTouchedIndex(index)}
-                className="absolute h-full"
-                style={{ left, width: right - left }}
-              />
-            );
-          })}
+            <LabelAxis labels={axisLabels} offsets={offsets} width={width} />
+          </View>
+          <TouchColumns
+            descriptions={labels.map((label, index) =>
+              [label, ...series.map((entry) => describeValue(entry, index))].join(', '),
+            )}
+            offsets={offsets}
+            width={width}
+            onSelect={setTouchedIndex}
+          />
         </View>
       </View>
     </View>

@@ -8,6 +8,7 @@ import {
   QueryView,
   Screen,
   SegmentedControl,
+  Skeleton,
   Text,
   type IconButtonProps,
 } from '@/components/common';
@@ -26,6 +27,11 @@ import { getBatchLabel } from '@/reports/profitLabels';
 
 import { BatchProfitSummary } from './BatchProfitSummary';
 import { RevenueRow } from './RevenueRow';
+
+function getEntryPart(entry: ProfitEntry): ProfitPart {
+  if (entry.type === 'picking') return 'revenue';
+  return entry.share ? 'tunnelShare' : 'linkedCost';
+}
 
 function renderEntry(entry: ProfitEntry): ReactNode {
   if (entry.type === 'picking') return <RevenueRow picking={entry.picking} />;
@@ -61,7 +67,8 @@ export function BatchProfitScreen({ route, navigation }: ScreenProps<'BatchProfi
           <QueryView query={entriesQuery}>
             {(entries) => (
               <ItemList
-                items={entries}
+                // While `part` loads, the query still holds the entries of the previous one.
+                items={entries.filter((entry) => getEntryPart(entry) === part)}
                 getKey={(entry) => entry.id}
                 getItemType={(entry) => entry.type}
                 renderItem={renderEntry}
@@ -86,11 +93,15 @@ export function BatchProfitScreen({ route, navigation }: ScreenProps<'BatchProfi
                   </>
                 }
                 empty={
-                  <EmptyState
-                    isCompact
-                    title={t(`analytics.emptyParts.${part}`)}
-                    {...emptyStates[part]}
-                  />
+                  entriesQuery.isPlaceholderData ? (
+                    <Skeleton />
+                  ) : (
+                    <EmptyState
+                      isCompact
+                      title={t(`analytics.emptyParts.${part}`)}
+                      {...emptyStates[part]}
+                    />
+                  )
                 }
               />
             )}

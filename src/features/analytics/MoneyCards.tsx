@@ -37,15 +37,16 @@ export function ProfitCard({ analytics }: { analytics: Analytics }): ReactNode {
 
 export function MonthlyCard({ months }: Pick<Analytics, 'months'>): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatShortMonth } = useFormatters();
+  const { formatMoney, formatMonth, formatShortMonth } = useFormatters();
   const needsYear = months.length > MONTHS_PER_YEAR;
-  const labels = months.map(({ month }) =>
+  const axisLabels = months.map(({ month }) =>
     needsYear ? `${formatShortMonth(month)} ${month.slice(0, 4)}` : formatShortMonth(month),
   );
   return (
     <ChartCard title={t('analytics.byMonth')}>
       <BarChart
-        labels={labels}
+        labels={months.map(({ month }) => formatMonth(month))}
+        axisLabels={axisLabels}
         series={[
           { name: t('analytics.parts.revenue'), values: months.map((month) => month.revenueCents) },
           { name: t('analytics.spending'), values: months.map((month) => month.spendingCents) },

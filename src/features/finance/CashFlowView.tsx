@@ -67,12 +67,13 @@ function CashLinesCard({
 
 function TrendCard({ trend }: { trend: readonly MonthlyCashFlow[] }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatShortMonth } = useFormatters();
+  const { formatMoney, formatMonth, formatShortMonth } = useFormatters();
   if (trend.every(({ lines }) => lines.length === 0)) return null;
   return (
     <ChartCard title={t('finance.cashFlow.trend')}>
       <BarChart
-        labels={trend.map(({ month }) => formatShortMonth(month))}
+        labels={trend.map(({ month }) => formatMonth(month))}
+        axisLabels={trend.map(({ month }) => formatShortMonth(month))}
         series={[
           { name: t('finance.cashFlow.inflow'), values: trend.map((flow) => flow.inflowCents) },
           { name: t('finance.cashFlow.outflow'), values: trend.map((flow) => flow.outflowCents) },

@@ -16,11 +16,13 @@ import { listMarketPrices } from '@/db/queries/marketPrices';
 import type { MarketPrice } from '@/db/schema';
 import { MAX_PRICE_PER_KG } from '@/domain/harvests';
 import { toInputText } from '@/domain/numbers';
+import { translateMarket } from '@/domain/starterMarkets';
 import { CENTS_PER_UNIT } from '@/domain/units';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDatabase } from '@/hooks/useFarm';
+import { useLanguage } from '@/hooks/useLanguage';
 
 import { FormMarketField } from './MarketField';
 
@@ -33,11 +35,12 @@ function MarketPriceForm({ price, defaults }: MarketPriceFormProps): ReactNode {
   const { t } = useTranslation();
   const database = useDatabase();
   const today = useToday();
+  const [language] = useLanguage();
   const { cropId, market } = price ?? defaults;
   const form = useValidatedForm(
     {
       cropId,
-      market,
+      market: translateMarket(market, language),
       pricePerKgCents: toInputText(price?.pricePerKgCents, CENTS_PER_UNIT),
       date: price?.date ?? today,
     },

@@ -13,14 +13,17 @@ import {
 import { CropPicture } from '@/components/drawings';
 import { SyncMark } from '@/components/records';
 import { listMarketPrices } from '@/db/queries/marketPrices';
+import { translateMarket } from '@/domain/starterMarkets';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLanguage } from '@/hooks/useLanguage';
 import { usePageLimit } from '@/hooks/usePageLimit';
 
 export function MarketPricesScreen({ navigation }: ScreenProps<'MarketPrices'>): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatRelativeDate } = useFormatters();
+  const [language] = useLanguage();
   const { limit, loadMore } = usePageLimit();
   const pricesQuery = useDatabaseQuery(listMarketPrices, limit);
   const addAction: IconButtonProps = {
@@ -54,7 +57,7 @@ export function MarketPricesScreen({ navigation }: ScreenProps<'MarketPrices'>):
                 <ListRow
                   leading={<CropPicture illustration={price.illustration} />}
                   title={price.cropName ?? t('common.crop')}
-                  subtitle={price.market}
+                  subtitle={translateMarket(price.market, language)}
                   value={t('sales.marketPrices.perKg', {
                     amount: formatMoney(price.pricePerKgCents),
                   })}

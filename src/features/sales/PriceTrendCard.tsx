@@ -5,14 +5,17 @@ import { ChartCard, LineChart } from '@/components/charts';
 import { ChipGroup, QueryView, Text, TextButton } from '@/components/common';
 import { getPriceTrend, listPricedCrops } from '@/db/queries/marketPrices';
 import { countDaysBetween, toCalendarMonth, type DateRange } from '@/domain/dates';
+import { translateMarket } from '@/domain/starterMarkets';
 import { CENTS_PER_UNIT } from '@/domain/units';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLanguage } from '@/hooks/useLanguage';
 
 function PriceTrendChart({ cropId, range }: { cropId: string; range: DateRange }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatMoney, formatMonth } = useFormatters();
+  const [language] = useLanguage();
+  const { formatDate, formatDayAndMonth, formatMoney, formatMonth } = useFormatters();
   const trendQuery = useDatabaseQuery(getPriceTrend, cropId, range);
   return (
     <QueryView query={trendQuery}>
@@ -22,9 +25,10 @@ function PriceTrendChart({ cropId, range }: { cropId: string; range: DateRange }
             labels={dates.map((date) =>
               interval === 'month' ? formatMonth(toCalendarMonth(date)) : formatDate(date),
             )}
+            axisLabels={interval === 'month' ? undefined : dates.map(formatDayAndMonth)}
             positions={dates.map((date) => countDaysBetween(range.startDate, date))}
             series={series.map(({ market, prices }) => ({
-              name: market ?? t('sales.trend.ownSales'),
+              name: market === null ? t('sales.trend.ownSales') : translateMarket(market, language),
               values: prices,
             }))}
             formatValue={formatMoney}

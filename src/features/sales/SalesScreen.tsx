@@ -6,6 +6,7 @@ import { ListRow, QueryView, Screen, ScreenContent } from '@/components/common';
 import { DateRangeFilter } from '@/components/forms';
 import { getSalesDashboard } from '@/db/queries/sales';
 import { getPresetRange } from '@/domain/dateRanges';
+import type { DateRange } from '@/domain/dates';
 import { NoHarvestsState, RevenueCard, UnpricedBanner } from '@/features/harvests';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
@@ -19,7 +20,7 @@ export function SalesScreen({ navigation }: ScreenProps<'Sales'>): ReactNode {
   const { t } = useTranslation();
   const formatBalance = useBalanceFormatter();
   const today = useToday();
-  const [range, setRange] = useState(getPresetRange('threeMonths', today));
+  const [range = getPresetRange('threeMonths', today), setRange] = useState<DateRange>();
   const dashboardQuery = useDatabaseQuery(getSalesDashboard, range);
   return (
     <Screen title={t('sales.title')}>

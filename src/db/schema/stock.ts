@@ -80,7 +80,7 @@ export const applications = sqliteTable(
   },
   (table) => [
     index('applications_by_lot')
-      .on(table.lotId, table.actualDoseBaseUnits)
+      .on(table.lotId, table.appliedAt, table.actualDoseBaseUnits)
       .where(sql`deleted = 0`),
     index('applications_by_applied_at').on(table.appliedAt),
     index('applications_by_target').on(table.targetId, table.appliedAt),

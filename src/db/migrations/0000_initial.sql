@@ -403,7 +403,7 @@ CREATE TABLE `applications` (
 	`delete_reason` text
 );
 --> statement-breakpoint
-CREATE INDEX `applications_by_lot` ON `applications` (`lot_id`,`actual_dose_base_units`) WHERE deleted = 0;--> statement-breakpoint
+CREATE INDEX `applications_by_lot` ON `applications` (`lot_id`,`applied_at`,`actual_dose_base_units`) WHERE deleted = 0;--> statement-breakpoint
 CREATE INDEX `applications_by_applied_at` ON `applications` (`applied_at`);--> statement-breakpoint
 CREATE INDEX `applications_by_target` ON `applications` (`target_id`,`applied_at`);--> statement-breakpoint
 CREATE INDEX `applications_by_product` ON `applications` (`product_id`,`applied_at`,`actual_dose_base_units`,`deleted`);--> statement-breakpoint

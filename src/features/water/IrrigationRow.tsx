@@ -6,7 +6,7 @@ import { SyncMark } from '@/components/records';
 import type { IrrigationSummary } from '@/db/queries/irrigation';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatters } from '@/hooks/useFormatters';
-import { joinParts } from '@/i18n/formatters';
+import { formatWithUnit, joinParts } from '@/i18n/formatters';
 
 import { describeTunnel, formatReadings } from './waterText';
 
@@ -22,7 +22,7 @@ export function IrrigationRow({ log }: { log: IrrigationSummary }): ReactNode {
       title={describeTunnel(t, log.tunnel)}
       subtitle={joinParts(
         formatRelativeDate(log.date),
-        minutes !== null && `${minutes}\u00A0${t('water.minutesUnit')}`,
+        minutes !== null && formatWithUnit(minutes, t('water.minutesUnit')),
         log.recipeName,
         formatReadings(log.measuredEc, log.measuredPh),
       )}

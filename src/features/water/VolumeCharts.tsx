@@ -23,7 +23,7 @@ interface VolumeChartsProps {
 export function VolumeCharts({ volumes, week, weekStarts }: VolumeChartsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatDate, formatDateRange, formatLitres } = useFormatters();
+  const { formatDate, formatDateRange, formatDayAndMonth, formatLitres } = useFormatters();
   const tunnels = groupByTunnel(volumes).map((group) => ({
     ...group,
     name: group.tunnel?.code ?? t('common.tunnel'),
@@ -53,6 +53,7 @@ export function VolumeCharts({ volumes, week, weekStarts }: VolumeChartsProps): 
       <ChartCard title={t('water.byWeek')}>
         <BarChart
           labels={weekStarts.map((weekStart) => formatDate(weekStart))}
+          axisLabels={weekStarts.map(formatDayAndMonth)}
           series={groups.map((group) => ({
             name: group.name,
             values: weekStarts.map((weekStart) => sumWeekVolume(group.volumes, weekStart)),

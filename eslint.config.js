@@ -95,7 +95,7 @@ module.exports = defineConfig([
       ],
       'no-nested-ternary': 'error',
     },
-    settings: { 'import/internal-regex': '^@(dev)?/' },
+    settings: { 'import/internal-regex': '^@(dev)?/', 'import/resolver': { typescript: true } },
   },
   {
     files: ['src/**'],
@@ -103,6 +103,7 @@ module.exports = defineConfig([
     plugins: { i18next },
     rules: {
       'i18next/no-literal-string': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-console': 'error',
       'no-restricted-syntax': ['error', FUNCTION_STYLE, COLOR_LITERAL],
     },

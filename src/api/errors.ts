@@ -4,6 +4,9 @@ import type { components } from '@/types/api.generated';
 
 type Problem = components['schemas']['Problem'];
 
+/** The code of a reply that is not one of the server's problems. */
+const PROXY_CODE = 'proxy';
+
 /** A failed request. It holds no request data, so it is safe to report. */
 export class ApiError extends Error {
   constructor(
@@ -19,12 +22,9 @@ export class ApiError extends Error {
 
   /** True when the server refused the content, so that sending it again would not help. */
   get isRejection(): boolean {
-    return (
-      this.status !== null &&
-      this.status >= 400 &&
-      this.status < 500 &&
-      ![401, 408, 429].includes(this.status)
-    );
+    // A proxy answers 403 or 404 for reasons of its own, as during a deployment.
+    if (this.status === null || this.code === PROXY_CODE) return this.status === 413;
+    return this.status >= 400 && this.status < 500 && ![401, 408, 429].includes(this.status);
   }
 }
 
@@ -36,5 +36,5 @@ export function convertAxiosError(error: unknown): unknown {
   if (!isAxiosError<Partial<Problem> | undefined>(error)) return error;
   if (!error.response) return new ApiError(isCancel(error) ? 'timeout' : 'network');
   const { status, data } = error.response;
-  return new ApiError(data?.code ?? `http_${status}`, status, data?.detail);
+  return new ApiError(data?.code ?? PROXY_CODE, status, data?.detail);
 }

@@ -55,8 +55,11 @@ export class FarmDatabase {
     return this.runExclusive(() => query(this.createDb(READ_TABLE_PATTERN, readTables)));
   }
 
-  /** Runs `command` in one transaction, then tells subscribers which tables changed. */
-  async write<Result>(command: Command<Result>): Promise<Result> {
+  /**
+   * Runs `command` in one transaction, then tells subscribers which tables changed. `baseCursor` is
+   * the sync cursor at the time when the command's input was read, if that was earlier.
+   */
+  async write<Result>(command: Command<Result>, baseCursor?: string): Promise<Result> {
     const { connection, clock, ids } = this.options;
     const event = { changedTables: new Set<string>(), hasLocalEdits: false };
     const db = this.createDb(WRITTEN_TABLE_PATTERN, event.changedTables);
@@ -67,7 +70,9 @@ export class FarmDatabase {
     const result = await this.runExclusive(async () => {
       await connection.execute('begin immediate');
       try {
-        const commandResult = await command(createTransaction({ db, clock, ids, onEnqueue }));
+        const commandResult = await command(
+          createTransaction({ db, clock, ids, baseCursor, onEnqueue }),
+        );
         await connection.execute('commit');
         return commandResult;
       } catch (error) {

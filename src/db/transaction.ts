@@ -14,6 +14,7 @@ interface TransactionOptions {
   db: Db;
   clock: Clock;
   ids: IdGenerator;
+  baseCursor: string | undefined;
   onEnqueue: () => void;
 }
 
@@ -23,6 +24,15 @@ type BulkTransaction = Omit<Transaction, 'create' | 'update' | 'save' | 'delete'
 function buildNextUpdatedAt(type: RecordType, serverNow: Instant): SQL {
   const { updatedAt } = recordTables[type];
   return sql`max(${serverNow}, strftime('%Y-%m-%dT%H:%M:%fZ', ${updatedAt}, '+0.001 seconds'))`;
+}
+
+/**
+ * An edit is not based on a revision that arrived after `baseCursor`. Without that revision the
+ * server sees a conflict, and keeps the other phone's version in history.
+ */
+function buildBaseRevision(type: RecordType, baseCursor: string | undefined): SQL {
+  const { revision } = recordTables[type];
+  return sql`iif(${revision} > ${baseCursor ?? null}, null, ${revision})`;
 }
 
 /** Derives the remaining writes from `createMany` and `updateMany`. */
@@ -49,7 +59,13 @@ export function completeTransaction(bulk: BulkTransaction): Transaction {
   return transaction;
 }
 
-export function createTransaction({ db, clock, ids, onEnqueue }: TransactionOptions): Transaction {
+export function createTransaction({
+  db,
+  clock,
+  ids,
+  baseCursor,
+  onEnqueue,
+}: TransactionOptions): Transaction {
   const nowMs = clock.now();
 
   async function getServerNow(): Promise<Instant> {
@@ -84,7 +100,7 @@ export function createTransaction({ db, clock, ids, onEnqueue }: TransactionOpti
       await upsertRows(db, type, rows, {
         set: {
           updatedAt: buildNextUpdatedAt(type, serverNow),
-          revision: sql`${recordTables[type].revision}`,
+          revision: buildBaseRevision(type, baseCursor),
         },
       });
       return enqueueRows(type, rows);
@@ -93,7 +109,8 @@ export function createTransaction({ db, clock, ids, onEnqueue }: TransactionOpti
     async updateMany(type, changes) {
       if (changes.length === 0) return;
       const updatedAt = buildNextUpdatedAt(type, await getServerNow());
-      await updateRows(db, type, changes, { updatedAt, generated: sql`0` });
+      const revision = buildBaseRevision(type, baseCursor);
+      await updateRows(db, type, changes, { updatedAt, revision, generated: sql`0` });
       await enqueueRows(type, changes);
     },
   });

@@ -1,7 +1,7 @@
 import { CanceledError } from 'axios';
 
 import { findRecord } from '@/db/queries/records';
-import { getRecordSyncState, getUnsyncedCounts } from '@/db/queries/syncState';
+import { getRecordSyncState, getSyncState, getUnsyncedCounts } from '@/db/queries/syncState';
 import { createProblem } from '@dev/memoryServer';
 import { buildTunnel } from '@dev/testing/builders';
 import { createTestPhone, synchronizeAll } from '@dev/testing/testPhone';
@@ -104,6 +104,25 @@ test.each([500, 408, 429])('status %d keeps the queue', async (status) => {
   phone.interceptRequests(async () => createProblem(status, 'failure'));
   await expect(phone.synchronize()).rejects.toMatchObject({ status });
   expect(await getBuyerState()).toBe('pending');
+});
+
+test("a proxy's 404 keeps the queue", async () => {
+  await renameBuyer(phone, 'Kamal');
+  phone.interceptRequests(async () => ({ status: 404 }));
+  await expect(phone.synchronize()).rejects.toMatchObject({ status: 404 });
+  expect(await getBuyerState()).toBe('pending');
+});
+
+test('an edit that was begun before a pull conflicts with the pulled version', async () => {
+  const { cursor } = await phone.read(getSyncState);
+  await renameBuyer(secondPhone, 'Sunil');
+  await synchronizeAll(secondPhone, phone);
+  await phone.database.write(
+    (transaction) => transaction.update('buyer', buyerId, { name: 'Kamal' }),
+    cursor,
+  );
+  await phone.synchronize();
+  expect(await getBuyerState()).toBe('conflict');
 });
 
 test('a timeout halves the page', async () => {

@@ -1,7 +1,7 @@
 import type { ApiClient } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import { uploadPhoto } from '@/api/media';
-import { completeUpload, rejectUpload } from '@/db/commands/photos';
+import { completeUpload, postponeUpload, rejectUpload } from '@/db/commands/photos';
 import type { FarmDatabase } from '@/db/database';
 import { findNextUpload } from '@/db/queries/photos';
 import type { FileService } from '@/services/files';
@@ -30,7 +30,10 @@ export async function uploadNextPhoto({
       uri && (await uploadPhoto(client, photo, await files.createJpegFormPart(uri)));
     await database.write((transaction) => completeUpload(transaction, photo.id, remotePath));
   } catch (error) {
-    if (!(error instanceof ApiError && error.isRejection)) throw error;
+    if (!(error instanceof ApiError && error.isRejection)) {
+      await database.write((transaction) => postponeUpload(transaction, photo.id));
+      throw error;
+    }
     await database.write((transaction) => rejectUpload(transaction, photo.id, error));
   }
   return true;

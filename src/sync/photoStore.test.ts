@@ -38,6 +38,21 @@ test('a failed upload stays queued', async () => {
   expect(await phone.read(getUnsyncedCounts)).toMatchObject({ photoCount: 1, errorCount: 0 });
 });
 
+test('a photo that keeps failing does not hold up the next one', async () => {
+  const addedIds = [await phone.photoStore.importImage(IMAGE_URI)];
+  await phone.write(
+    savePhotoChanges,
+    { ownerType: 'farm', ownerId: phone.account.farmId },
+    { addedIds, removedIds: [] },
+  );
+  phone.interceptRequests(async ({ url, data }, forward) =>
+    url === '/media' && data.get('id') === photoId ? createProblem(500, 'internal') : forward(),
+  );
+  await expect(phone.synchronize()).rejects.toMatchObject({ status: 500 });
+  await expect(phone.synchronize()).rejects.toMatchObject({ status: 500 });
+  expect(await phone.read(getUnsyncedCounts)).toMatchObject({ photoCount: 1 });
+});
+
 test('a refused upload is in error', async () => {
   failUploads(415);
   await phone.synchronize();

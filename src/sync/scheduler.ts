@@ -33,12 +33,12 @@ export class SyncScheduler {
     else void this.runSync();
   }
 
-  /** Syncs shortly, so that a burst of writes shares one push. It does not shorten a backoff. */
+  /** Syncs shortly, so that a burst of writes shares one push. */
   notifyWrite(): void {
     if (this.isStopped) return;
     this.writeTimer ??= setTimeout(() => {
       this.writeTimer = undefined;
-      if (this.failureCount === 0 || this.isRunning) this.requestSync();
+      this.requestSync();
     }, WRITE_DELAY_MS);
   }
 

@@ -34,7 +34,7 @@ export function CheckboxRow({
         <Checkbox
           value={isChecked}
           color={isChecked ? colors.gradientEnd : colors.muted}
-          style={{ width: 24, height: 24, borderRadius: 6 }}
+          style={{ width: 24, height: 24, borderRadius: 6, backgroundColor: colors.card }}
         />
       </View>
       <View className="flex-1">

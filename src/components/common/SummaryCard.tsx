@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
+import { allowLineBreaks } from '@/i18n/lineBreaks';
 
 import { Text } from './Text';
 
@@ -38,7 +39,7 @@ export function SummaryCard({
             {label}
           </Text>
           <Text variant={trailing ? 'title' : 'display'} color="onDark">
-            {value}
+            {allowLineBreaks(value)}
           </Text>
           {Boolean(caption) && (
             <Text variant="caption" color="onDark">

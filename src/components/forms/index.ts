@@ -7,3 +7,4 @@ export * from './FormScreen';
 export * from './RecordLoader';
 export * from './useSubmission';
 export * from './useValidatedForm';
+export * from './useFormDatabase';

@@ -42,6 +42,12 @@ export async function completeUpload(
   }
 }
 
+/** Moves the photo to the end of the queue, so that it cannot hold up the others. */
+export async function postponeUpload({ db }: Transaction, photoId: string): Promise<void> {
+  await db.delete(photoUploads).where(eq(photoUploads.photoId, photoId));
+  await db.insert(photoUploads).values({ photoId });
+}
+
 export async function rejectUpload(
   { db }: Transaction,
   photoId: string,

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 
 import { photos, photoUploads, type Photo } from '../schema';
 import { isInList, isNotDeleted } from '../sql';
@@ -19,6 +19,7 @@ export async function findNextUpload(db: Db): Promise<Photo | null> {
     .from(photoUploads)
     .innerJoin(photos, eq(photos.id, photoUploads.photoId))
     .where(isNull(photoUploads.errorCode))
+    .orderBy(sql`${photoUploads}.rowid`)
     .limit(1);
   return next?.photo ?? null;
 }

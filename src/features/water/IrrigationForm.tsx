@@ -8,6 +8,7 @@ import {
   FormNumberField,
   FormScreen,
   readTypedNumber,
+  useFormDatabase,
   useSubmission,
 } from '@/components/forms';
 import { FormTunnelPicker } from '@/components/records';
@@ -21,7 +22,6 @@ import { listLogIngredients } from '@/db/queries/recipes';
 import type { IrrigationLog } from '@/db/schema';
 import { calculateIngredientDoses } from '@/domain/water';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 
 import { DoseList } from './DoseList';
 import { VOLUME_OPTIONS } from './fieldOptions';
@@ -61,7 +61,7 @@ interface IrrigationFormProps {
 
 export function IrrigationForm({ log, tunnels, initialTunnelId }: IrrigationFormProps): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const shortageState = useShortageState();
   const findTunnel = (tunnelId?: string | null): TunnelWatering | undefined =>
     tunnels.find(({ id }) => id === tunnelId);

@@ -3,12 +3,17 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Collapsible, FieldRow, QueryScreen, TextButton } from '@/components/common';
-import { FormNumberField, FormScreen, FormTextField, useSubmission } from '@/components/forms';
+import {
+  FormNumberField,
+  FormScreen,
+  FormTextField,
+  useFormDatabase,
+  useSubmission,
+} from '@/components/forms';
 import { saveRecipe } from '@/db/commands/recipes';
 import { findRecipeDetail, type RecipeDetail } from '@/db/queries/recipes';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 
 import { EC_UNIT } from './fieldOptions';
 import { IngredientCard } from './IngredientCard';
@@ -16,7 +21,7 @@ import { EMPTY_INGREDIENT, useRecipeForm } from './useRecipeForm';
 
 function RecipeForm({ detail }: { detail: RecipeDetail | null }): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const form = useRecipeForm(detail);
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });

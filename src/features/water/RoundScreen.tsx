@@ -3,7 +3,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryScreen, Screen, ScreenContent } from '@/components/common';
-import { FormScreen, useSubmission } from '@/components/forms';
+import { FormScreen, useFormDatabase, useSubmission } from '@/components/forms';
 import { useOwnerAction } from '@/components/records';
 import { createIrrigationRound } from '@/db/commands/irrigation';
 import { listTunnelWaterings, type TunnelWatering } from '@/db/queries/irrigation';
@@ -12,7 +12,6 @@ import { indexById } from '@/domain/collections';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 
 import { RoundLineCard } from './RoundLineCard';
 import { RoundDoses, RoundSummary } from './RoundTotals';
@@ -21,7 +20,7 @@ import { useRoundForm } from './useRoundForm';
 
 function RoundForm({ tunnels }: { tunnels: TunnelWatering[] }): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const date = useToday();
   const shortageState = useShortageState();
   const { data: recipes = [] } = useDatabaseQuery(listRecipes);

@@ -100,6 +100,15 @@ test('deleting a write-off returns its stock', async () => {
   expect(await phone.read(getLotBalance, lotId)).toBe(20 * KG);
 });
 
+test('an adjustment whose added stock was used cannot be deleted', async () => {
+  const recount = { lotId, type: 'recount', deltaBaseUnits: 5 * KG, date: '2027-01-09' };
+  const adjustmentId = await phone.write(saveAdjustment, recount);
+  await writeOffStock(22);
+  await expect(phone.write(deleteAdjustment, adjustmentId)).rejects.toThrow(
+    'inventory.errors.belowZero',
+  );
+});
+
 test('the ledger lists every movement, newest first', async () => {
   await writeOffStock(2);
   expect(await phone.read(listStockMovements, { productId }, 50)).toMatchObject([

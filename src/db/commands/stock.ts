@@ -115,6 +115,15 @@ export async function recountLot(
   });
 }
 
-export function deleteAdjustment(transaction: Transaction, adjustmentId: string): Promise<void> {
-  return transaction.delete('stockAdjustment', [adjustmentId]);
+export async function deleteAdjustment(
+  transaction: Transaction,
+  adjustmentId: string,
+): Promise<void> {
+  const { lotId, deltaBaseUnits } = await getRecord(
+    transaction.db,
+    'stockAdjustment',
+    adjustmentId,
+  );
+  await assertBalanceCovers(transaction.db, lotId, deltaBaseUnits);
+  await transaction.delete('stockAdjustment', [adjustmentId]);
 }

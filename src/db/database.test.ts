@@ -60,6 +60,15 @@ describe('undo', () => {
     expect(await getBuyer()).toMatchObject({ name: 'Nimal' });
   });
 
+  test('restores every field of a record that was written twice', async () => {
+    const { undoLog } = await runUndoable(async (transaction) => {
+      await transaction.update('buyer', buyerId, { name: 'Kamal' });
+      await transaction.update('buyer', buyerId, { name: 'Sunil', contact: null });
+    });
+    await runUndo(undoLog);
+    expect(await getBuyer()).toMatchObject({ name: 'Nimal', contact: '077' });
+  });
+
   test('deletes a created record', async () => {
     const { result, undoLog } = await runUndoable((transaction) =>
       transaction.create('buyer', { name: 'Sunil' }),

@@ -126,9 +126,9 @@ export async function plantBags(
 
   const fields = buildInitialFields(transaction, input, locations.length);
   const newPlants = locations.map((location) => ({
+    id: deriveId('plant', location.bagId, location.seq, batchId),
     ...fields,
     ...location,
-    id: deriveId('plant', location.bagId, location.seq, batchId),
   }));
   return {
     plantIds: await createPlants(transaction, newPlants),

@@ -83,8 +83,8 @@ function buildChanges(
   state: PlantState,
 ): RecordChanges<'plant'> & { id: string } {
   return {
-    ...state,
     id: plant.id,
+    ...state,
     stageChangedAt: state.stage === plant.stage ? plant.stageChangedAt : now,
     endedOn: isLiving(state) ? null : today,
     history: [...plant.history, { at: now, ...state }],

@@ -15,7 +15,7 @@ import type { CalendarDate, Target, TaskType } from '@/types/records';
 import { countRows, findRecord, listRecordsByIds } from '../queries/records';
 import { hasEndedTarget, isTargetEnded } from '../queries/taskTargets';
 import { tasks, type Task } from '../schema';
-import { isInList } from '../sql';
+import { isInList, isNotDeleted } from '../sql';
 import type { Db, Transaction } from '../types';
 import { createDerivedTasks, updateMatchingTasks } from './generatedTasks';
 import { savePhotoChanges } from './photos';
@@ -132,9 +132,11 @@ export async function finishTasks(
   taskIds: readonly string[],
   { status, doneNote, photos = NO_PHOTO_CHANGES }: TaskOutcome,
 ): Promise<void> {
-  const openIds = (await listExistingTasks(transaction.db, taskIds))
-    .filter((task) => task.status === 'open')
-    .map(({ id }) => id);
+  const selectedTasks = await transaction.db
+    .select({ id: tasks.id, status: tasks.status })
+    .from(tasks)
+    .where(and(isInList(tasks.id, taskIds), isNotDeleted(tasks)));
+  const openIds = selectedTasks.filter((task) => task.status === 'open').map(({ id }) => id);
   const [firstId] = openIds;
   if (firstId === undefined) throw new RuleError('tasks.errors.notOpen');
   await transaction.updateMany(

@@ -6,9 +6,12 @@ import type { Db } from '@/db/types';
 import { deriveItemId } from '@/domain/audits';
 import type { QuestionKey } from '@/domain/auditTemplate';
 import { REGISTER_TYPES } from '@/domain/registers';
+import type { Translate } from '@/i18n';
 import type { AuditSection } from '@/types/features/audits';
 import type { AuditStatus } from '@/types/records';
 
+import { expect } from '../support/fixtures';
+import type { Phone } from '../support/phone';
 import { findId, type ScreenCase } from '../support/screenCase';
 
 const selectAudit = (status: AuditStatus, section?: AuditSection) => async (db: Db) => ({
@@ -35,6 +38,20 @@ async function selectSprayedLot(db: Db) {
     .orderBy(desc(applications.appliedAt))
     .limit(1);
   return { lotId: spray!.lotId };
+}
+
+/** Makes the stand-in's next download throw, and takes the report of that error off the log. */
+async function failExport(phone: Phone, t: Translate) {
+  await phone.page.evaluate(() => {
+    const { createObjectURL } = URL;
+    URL.createObjectURL = () => {
+      URL.createObjectURL = createObjectURL;
+      throw new Error('ENOSPC');
+    };
+  });
+  await phone.tapButton(t('dataExport.action'));
+  await phone.getButton(t('common.retry')).waitFor();
+  expect(phone.consoleErrors.pop()).toContain('ENOSPC');
 }
 
 export const complianceScreens: ScreenCase[] = [
@@ -80,6 +97,7 @@ export const complianceScreens: ScreenCase[] = [
   },
   { name: 'lot-trace', route: 'LotTrace', params: selectSprayedLot },
   { name: 'data-export', route: 'DataExport' },
+  { name: 'export-failed', farm: 'empty', route: 'DataExport', prepare: failExport },
   { name: 'audits-empty', farm: 'empty', route: 'Audits' },
   { name: 'register-empty', farm: 'empty', route: 'RegisterLines', params: { type: 'pesticide' } },
 ];

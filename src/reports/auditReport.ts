@@ -28,7 +28,7 @@ const STYLES = `
 .answer.none { font-weight: 400; color: ${muted}; background: none; border: 0.2mm dashed ${muted}; }
 .note { padding-left: 2mm; border-left: 0.6mm solid ${muted}; white-space: pre-wrap; }
 .item img { max-width: 58mm; max-height: 48mm; margin: 2mm 2mm 0 0; border-radius: 2mm; vertical-align: top; }
-.signatures { break-inside: avoid; }
+.signatures { break-before: avoid; break-inside: avoid; }
 .signatures div { display: flex; gap: 8mm; margin-top: 16mm; }
 .signatures span { flex: 1; padding-top: 1mm; border-top: 0.3mm solid ${text}; }`;
 

@@ -5,6 +5,7 @@ import {
   TRACE_GROUPS,
   type TraceGroup,
 } from '@/db/queries/traces';
+import { joinParts } from '@/i18n/formatters';
 
 import type { ExportContext, ExportedDocument, Locale } from './context';
 import { html, type HtmlContent } from './html';
@@ -55,10 +56,10 @@ export async function buildTracePdf(
   const { t, database, reportProgress } = context;
   const trace = await database.read((db) => getTrace(db, pickingId));
   const { picking, violation, applicationIds } = trace;
-  const facts = listTraceSteps(context, trace).map(({ name, title, detail }) => ({
+  const facts = listTraceSteps(context, trace).map(({ name, title, details }) => ({
     label: t(`traceability.steps.${name}`),
     value: html`<b>${title}</b>
-      <p>${detail}</p>`,
+      <p>${joinParts(...details)}</p>`,
   }));
   const body: HtmlContent[] = [
     renderFacts(facts),

@@ -9,7 +9,8 @@ import { formatCropVariety } from './registers/applicationColumns';
 export interface TraceStep {
   name: 'seed' | 'tunnel' | 'applications' | 'picking' | 'buyer';
   title: string;
-  detail: string;
+  /** One line each. A blank entry is left out. */
+  details: (string | null | undefined)[];
 }
 
 export function formatBuyerName(
@@ -25,49 +26,44 @@ export function listTraceSteps({ t, formatters }: Locale, trace: Trace): TraceSt
   const { formatFullDate, formatFullInstant, formatKilograms } = formatters;
   const { picking, batch, crop, plantings, applicationIds, buyer } = trace;
   const [plantedOn] = plantings.flatMap((planting) => planting.plantedOn ?? []).sort();
+  const gradeWeights = picking.lines.map(
+    (line) => `${t(`common.grades.${line.grade}`)} ${formatKilograms(line.marketableGrams)}`,
+  );
   return [
     {
       name: 'seed',
       title: batch?.seedLot ?? t('applications.notRecorded'),
-      detail: joinParts(
+      details: [
         formatCropVariety({ cropName: crop?.name ?? null, variety: batch?.variety ?? null }),
         batch?.sowDate && t('traceability.sownOn', { date: formatFullDate(batch.sowDate) }),
-      ),
+      ],
     },
     {
       name: 'tunnel',
       title:
         plantings.map(({ tunnel }) => formatTunnelName(tunnel)).join(', ') ||
         t('applications.notRecorded'),
-      detail: joinParts(
+      details: [
         batch?.name,
         plantedOn && t('traceability.plantedOn', { date: formatFullDate(plantedOn) }),
-      ),
+      ],
     },
     {
       name: 'applications',
       title: t('traceability.applicationCount', {
         count: sumBy(TRACE_GROUPS, (group) => applicationIds[group].length),
       }),
-      detail: joinParts(
-        ...TRACE_GROUPS.map((group) =>
-          t(`traceability.groups.${group}`, { total: applicationIds[group].length }),
-        ),
-      ),
+      details: [],
     },
     {
       name: 'picking',
       title: picking.pickedAt ? formatFullInstant(picking.pickedAt) : formatFullDate(picking.date),
-      detail: joinParts(
-        ...picking.lines.map(
-          (line) => `${t(`common.grades.${line.grade}`)} ${formatKilograms(line.marketableGrams)}`,
-        ),
-      ),
+      details: [joinParts(...gradeWeights)],
     },
     {
       name: 'buyer',
       title: formatBuyerName(t, picking.buyerId, buyer?.name),
-      detail: buyer?.contact ?? '',
+      details: [buyer?.contact],
     },
   ];
 }

@@ -1,14 +1,15 @@
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, countDistinct, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { groupBy } from '@/domain/collections';
-import { getLongestIntervals, requiresIntervals, type Intervals } from '@/domain/safety';
-import { PRODUCT_TYPES } from '@/domain/stock';
+import type { DateRange } from '@/domain/dates';
+import { getLongestIntervals, type Intervals } from '@/domain/safety';
+import type { ProductType } from '@/types/records';
 
 import { applications, batches, crops, plants, products, stockLots, tunnels } from '../schema';
 import { isInList, isNotDeleted } from '../sql';
 import type { Db } from '../types';
 import { coversBatch, coversTunnel, selectTargetName, toLocalDate } from './applicationCoverage';
-import type { ApplicationSummary } from './applications';
+import { isAppliedBetween, type ApplicationSummary } from './applications';
 import { queryIntervalSources } from './safetySources';
 
 export interface CropVariety {
@@ -26,14 +27,38 @@ export interface ApplicationLine extends ApplicationSummary {
   hasConflict: boolean;
 }
 
-const FERTILIZER_TYPES = PRODUCT_TYPES.filter((type) => !requiresIntervals(type));
+function hasProductType(type: ProductType): SQL {
+  return sql`${applications.productId} in (select ${products.id} from ${products}
+    where ${products.type} = ${type})`;
+}
 
-export const isFertilizerApplication = sql`${applications.productId} in (select ${products.id}
-  from ${products} where ${isInList(products.type, FERTILIZER_TYPES)})`;
+/** A sprayed product of type `other`, such as a wetting agent, belongs with the pesticides. */
+export const isFertilizerApplication = sql`(${hasProductType('fertilizer')}
+  or (${applications.method} != 'spray' and ${hasProductType('other')}))`;
 
 /** Also true for any product applied with an interval, and for one that has not synced yet. */
 export const isPesticideApplication = sql`(not ${isFertilizerApplication}
   or ${applications.reiHours} > 0 or ${applications.phiDays} > 0)`;
+
+/** The products of one tank count as one spray. */
+export async function countSprays(
+  db: Db,
+  { startDate, endDate }: DateRange,
+  condition?: SQL,
+): Promise<number> {
+  const [result] = await db
+    .select({ sprayCount: countDistinct(applications.tankId) })
+    .from(applications)
+    .where(
+      and(
+        isNotDeleted(applications),
+        isAppliedBetween(startDate, endDate),
+        isPesticideApplication,
+        condition,
+      ),
+    );
+  return result?.sprayCount ?? 0;
+}
 
 /**
  * A subquery of `(application_id, applied_at, batch_id)`, with a row for each batch that an

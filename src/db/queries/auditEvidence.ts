@@ -29,7 +29,7 @@ import {
 } from '../schema';
 import { isInList, isNotDeleted } from '../sql';
 import type { Db } from '../types';
-import { isFertilizerApplication, isPesticideApplication } from './applicationLines';
+import { countSprays, isFertilizerApplication } from './applicationLines';
 import { isAppliedBetween } from './applications';
 import { buildHarvestCondition } from './harvests';
 import { countRows } from './records';
@@ -53,15 +53,11 @@ function isLoggedIn(
   return and(isNotDeleted(table), between(table.date, startDate, endDate));
 }
 
-function countApplications(
-  db: Db,
-  { startDate, endDate }: DateRange,
-  condition?: SQL,
-): Promise<number> {
+function countFertilizerApplications(db: Db, { startDate, endDate }: DateRange): Promise<number> {
   return countRows(
     db,
     applications,
-    and(isNotDeleted(applications), isAppliedBetween(startDate, endDate), condition),
+    and(isNotDeleted(applications), isAppliedBetween(startDate, endDate), isFertilizerApplication),
   );
 }
 
@@ -107,12 +103,11 @@ const COUNTERS = {
   seedLots: countBatchesWithoutSeedLot,
   irrigationRecords: (db, range) =>
     countRows(db, irrigationLogs, isLoggedIn(irrigationLogs, range)),
-  fertilizerRecords: (db, range) => countApplications(db, range, isFertilizerApplication),
+  fertilizerRecords: countFertilizerApplications,
   weeklyScouting: (db, range) =>
     countValues(db, healthIssues.reportId, isLoggedIn(healthIssues, range)),
   registeredProducts: countUnregisteredProducts,
-  trainedOperators: (db, range) =>
-    countApplications(db, range, and(isPesticideApplication, isNull(applications.operator))),
+  trainedOperators: (db, range) => countSprays(db, range, isNull(applications.operator)),
   expiredStock: countExpiredLots,
   harvestIntervals: countPhiViolations,
   deliveryTracing: (db, range) =>

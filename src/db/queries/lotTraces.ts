@@ -1,6 +1,7 @@
 import { and, countDistinct, desc, eq, max, sql, type SQL } from 'drizzle-orm';
 
 import { RuleError } from '@/domain/ruleError';
+import type { Instant } from '@/types/records';
 
 import {
   applications,
@@ -47,12 +48,15 @@ export interface LotTrace {
 
 const { marketableGrams } = harvestTotalColumns;
 
-/** Each batch that the lot reached, with the time of its first application there. */
-function selectReachedBatches(lotId: string): SQL {
-  const covered = selectCoveredBatches(
-    and(eq(applications.lotId, lotId), isNotDeleted(applications)),
-  );
-  return sql`(select batch_id, min(applied_at) as applied_at from ${covered} group by batch_id) as reached`;
+/** A subquery of each batch that the lot reached, with the time of its first application there. */
+async function selectReachedBatches(db: Db, lotId: string): Promise<SQL> {
+  const rows = await db
+    .select({ batchId: sql<string>`batch_id`, appliedAt: sql<Instant>`min(applied_at)` })
+    .from(selectCoveredBatches(and(eq(applications.lotId, lotId), isNotDeleted(applications))))
+    .groupBy(sql`batch_id`);
+  const firstApplications = Object.fromEntries(rows.map((row) => [row.batchId, row.appliedAt]));
+  return sql`(select key as batch_id, value as applied_at
+    from json_each(${JSON.stringify(firstApplications)})) as reached`;
 }
 
 const isReachedHarvest = and(
@@ -61,7 +65,7 @@ const isReachedHarvest = and(
   isAppliedBeforePicking(sql`reached.applied_at`, harvests),
 );
 
-function listReachedBuyers(db: Db, lotId: string): Promise<ReachedBuyer[]> {
+function listReachedBuyers(db: Db, reachedBatches: SQL): Promise<ReachedBuyer[]> {
   return db
     .select({
       buyerId: harvests.buyerId,
@@ -70,7 +74,7 @@ function listReachedBuyers(db: Db, lotId: string): Promise<ReachedBuyer[]> {
       pickingCount: countDistinct(harvests.pickingId),
       marketableGrams,
     })
-    .from(selectReachedBatches(lotId))
+    .from(reachedBatches)
     .crossJoin(harvests)
     .leftJoin(buyers, eq(buyers.id, harvests.buyerId))
     .where(isReachedHarvest)
@@ -78,7 +82,11 @@ function listReachedBuyers(db: Db, lotId: string): Promise<ReachedBuyer[]> {
     .orderBy(desc(marketableGrams));
 }
 
-function listReachedPickings(db: Db, lotId: string, limit: number): Promise<ReachedPicking[]> {
+function listReachedPickings(
+  db: Db,
+  reachedBatches: SQL,
+  limit: number,
+): Promise<ReachedPicking[]> {
   const { pickingId, traceCode, date, buyerId } = harvests;
   return db
     .select({
@@ -94,7 +102,7 @@ function listReachedPickings(db: Db, lotId: string, limit: number): Promise<Reac
       illustration: crops.illustration,
       buyerName: buyers.name,
     })
-    .from(selectReachedBatches(lotId))
+    .from(reachedBatches)
     .crossJoin(harvests)
     .leftJoin(batches, eq(batches.id, harvests.batchId))
     .leftJoin(crops, eq(crops.id, batches.cropId))
@@ -109,10 +117,11 @@ function listReachedPickings(db: Db, lotId: string, limit: number): Promise<Reac
 export async function getLotTrace(db: Db, lotId: string, limit: number): Promise<LotTrace> {
   const lot = await findRecord(db, 'stockLot', lotId);
   if (!lot) throw new RuleError('common.errors.recordMissing');
+  const reachedBatches = await selectReachedBatches(db, lotId);
   return {
     lot,
     product: await findRecord(db, 'product', lot.productId),
-    buyers: await listReachedBuyers(db, lotId),
-    pickings: await listReachedPickings(db, lotId, limit),
+    buyers: await listReachedBuyers(db, reachedBatches),
+    pickings: await listReachedPickings(db, reachedBatches, limit),
   };
 }

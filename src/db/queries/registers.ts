@@ -1,5 +1,6 @@
 import { and, between, count, eq, sql, type SQL } from 'drizzle-orm';
 
+import { GRADES } from '@/domain/harvests';
 import { sortByIds, type RegisterFilter } from '@/domain/registers';
 import type { RegisterType } from '@/types/features/registers';
 
@@ -57,7 +58,10 @@ function selectFertilizerKeys(filter: RegisterFilter): SQL {
 }
 
 function selectHarvestKeys({ range, tunnelId }: RegisterFilter): SQL {
-  return sql`select ${harvests.id}, ${harvests.date} || ${harvests.pickingId} as sort_key
+  const gradeIndex = sql`(select key from json_each(${JSON.stringify(GRADES)})
+    where value = ${harvests.grade})`;
+  const sortKey = sql`${harvests.date} || ${harvests.pickingId} || ${gradeIndex}`;
+  return sql`select ${harvests.id}, ${sortKey} as sort_key
     from ${harvests} where ${buildHarvestCondition({ range, tunnelId: tunnelId ?? undefined })}`;
 }
 

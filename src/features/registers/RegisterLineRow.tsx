@@ -22,7 +22,8 @@ const DELETED_APPEARANCE = { icon: 'trash-can-outline', tone: 'neutral' } as con
 
 export function RegisterLineRow({ type, definition, line }: RegisterLineRowProps): ReactNode {
   const navigation = useAppNavigation();
-  const { title, subtitle, value } = definition.summarizeLine(line);
+  const { title, details, value } = definition.summarizeLine(line);
+  const subtitle = details.filter(Boolean).join('\n');
   const remark = definition.getRemark?.(line);
   const isIrrigation = 'irrigation' in line;
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Tile } from '@/components/common';
-import { countRegisterLines } from '@/db/queries/registers';
+import { countSprays } from '@/db/queries/applicationLines';
 import { getPresetRange } from '@/domain/dateRanges';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
@@ -11,15 +11,17 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 export function RegistersTile(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const filter = { range: getPresetRange('thisMonth', useToday()), tunnelId: null };
-  const { data: lineCount } = useDatabaseQuery(countRegisterLines, 'pesticide', filter);
+  const { data: sprayCount } = useDatabaseQuery(
+    countSprays,
+    getPresetRange('thisMonth', useToday()),
+  );
   return (
     <Tile
       icon="book-open-variant"
       iconColor="tileBlue"
       title={t('registers.title')}
       figure={
-        lineCount === undefined ? undefined : t('registers.spraysThisMonth', { count: lineCount })
+        sprayCount === undefined ? undefined : t('registers.spraysThisMonth', { count: sprayCount })
       }
       onPress={() => navigation.navigate('Registers')}
     />

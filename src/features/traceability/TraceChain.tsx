@@ -46,7 +46,7 @@ export function TraceChain({ trace }: { trace: Trace }): ReactNode {
   const links = useStepLinks(trace);
   return (
     <Card className="px-3.5 pt-3.5">
-      {steps.map(({ name, title, detail }, index) => (
+      {steps.map(({ name, title, details }, index) => (
         <OptionalPressable key={name} onPress={links[name]} className="flex-row gap-3">
           <View className="items-center">
             <IconCircle {...STEP_APPEARANCE[name]} size={40} />
@@ -57,9 +57,9 @@ export function TraceChain({ trace }: { trace: Trace }): ReactNode {
               {t(`traceability.steps.${name}`)}
             </Text>
             <Text variant="strong">{title}</Text>
-            {detail !== '' && (
+            {details.some(Boolean) && (
               <Text variant="caption" color="muted">
-                {detail}
+                {details.filter(Boolean).join('\n')}
               </Text>
             )}
           </View>

@@ -28,7 +28,7 @@ export interface RegisterDefinition<Line> {
   getRemark?: (line: Line) => string;
   isDeleted?: (line: Line) => boolean;
   /** The line as a row of a list on screen. */
-  summarizeLine: (line: Line) => { title: string; subtitle: string; value: string };
+  summarizeLine: (line: Line) => { title: string; details: (string | null)[]; value: string };
 }
 
 export function createTextColumn<Line>(

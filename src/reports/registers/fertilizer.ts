@@ -74,11 +74,10 @@ export function defineFertilizerRegister(locale: Locale): RegisterDefinition<Fer
       if (application) return summarizeApplication(application);
       return {
         title: t('registers.irrigation'),
-        subtitle: joinParts(
+        details: [
           formatters.formatRelativeDate(date),
-          tunnelCodes,
-          irrigation?.recipeName,
-        ),
+          joinParts(tunnelCodes, irrigation?.recipeName),
+        ],
         value: formatters.formatLitres(irrigation?.volumeMl ?? 0),
       };
     },

@@ -86,8 +86,12 @@ export function defineHarvestRegister(locale: Locale): RegisterDefinition<Harves
     ],
     getRemark: (line) => describeOverride(locale, line.violation, line.overrideReasons),
     summarizeLine: (line) => ({
-      title: joinParts(line.batchName, t(`common.grades.${line.grade}`)),
-      subtitle: joinParts(formatters.formatRelativeDate(line.date), line.traceCode, line.buyerName),
+      title: line.batchName ?? t('safety.notSynced'),
+      details: [
+        joinParts(formatters.formatRelativeDate(line.date), t(`common.grades.${line.grade}`)),
+        line.buyerName,
+        line.traceCode,
+      ],
       value: formatters.formatKilograms(line.marketableGrams),
     }),
   };

@@ -12,8 +12,8 @@ export function definePesticideRegister(locale: Locale): RegisterDefinition<Appl
   return {
     stacks: [
       { widthPercent: 15, columns: [column.date, column.time, column.operator] },
-      { widthPercent: 19, columns: [column.tunnel, column.crop, column.target] },
-      { widthPercent: 21, columns: [column.product, column.ingredient, column.lot] },
+      { widthPercent: 21, columns: [column.tunnel, column.crop, column.target] },
+      { widthPercent: 19, columns: [column.product, column.ingredient, column.lot] },
       { widthPercent: 15, columns: [column.dose, column.unit, column.method, column.reason] },
       { widthPercent: 16, columns: [column.temperature, column.humidity, column.wind] },
       { widthPercent: 14, columns: [column.phi, column.rei] },
@@ -22,7 +22,10 @@ export function definePesticideRegister(locale: Locale): RegisterDefinition<Appl
     isDeleted: (line) => line.deleted,
     summarizeLine: (line) => ({
       title: line.productName ?? t('safety.notSynced'),
-      subtitle: joinParts(formatters.formatInstant(line.appliedAt), line.targetName, line.operator),
+      details: [
+        formatters.formatInstant(line.appliedAt),
+        joinParts(line.targetName, line.operator),
+      ],
       value: formatQuantity(line.actualDoseBaseUnits, line.unit),
     }),
   };

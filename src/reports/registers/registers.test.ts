@@ -1,6 +1,7 @@
 import { deleteApplications, saveTank } from '@/db/commands/applications';
 import { saveBuyer } from '@/db/commands/sales';
 import { recountLot } from '@/db/commands/stock';
+import { GRADES } from '@/domain/harvests';
 import { buildActiveBatch, buildTunnel } from '@dev/testing/builders';
 import { createExportContext, getReportText, parseCsv } from '@dev/testing/exports';
 import { buildPicking } from '@dev/testing/harvestBuilders';
@@ -113,6 +114,16 @@ describe('the pesticide register', () => {
     ]);
   });
 
+  test('lists a sprayed wetting agent', async () => {
+    const stock = await phone.write(buildStock, { name: 'Wetting agent', type: 'other' });
+    await phone.write(saveTank, {
+      ...target,
+      method: 'spray',
+      lines: [{ ...stock, actualDoseBaseUnits: 1000 }],
+    });
+    expect(await exportRows('pesticide')).toMatchObject([{ Product: 'Wetting agent' }]);
+  });
+
   test('leaves out other tunnels', async () => {
     const { tunnelId } = await phone.write(buildTunnel, { name: 'T2' });
     await phone.write(buildSpray, target);
@@ -169,6 +180,16 @@ describe('the harvest register', () => {
     await phone.write(buildPicking, { batchId });
     await phone.write(buildSpray, { ...target, phiDays: 7 });
     expect(await exportText('harvest')).toContain('A reason is still needed');
+  });
+
+  test('lists the grades of a picking from Premium to Reject', async () => {
+    await phone.write(buildPicking, { batchId, lines: GRADES.map((grade) => ({ grade })) });
+    expect((await exportRows('harvest')).map((row) => row.Grade)).toEqual([
+      'Premium',
+      'Grade A',
+      'Grade B',
+      'Reject',
+    ]);
   });
 
   test('prints markup in a name as text', async () => {

@@ -1,5 +1,4 @@
 import { STOCK_FIGURES, type StockLine } from '@/db/queries/stockLines';
-import { joinParts } from '@/i18n/formatters';
 import { formatQuantity } from '@/i18n/quantityFormat';
 
 import type { Locale } from '../context';
@@ -42,10 +41,10 @@ export function defineStockRegister(locale: Locale): RegisterDefinition<StockLin
     ],
     summarizeLine: (line) => ({
       title: line.productName,
-      subtitle: joinParts(
+      details: [
         line.lotNumber,
         t('inventory.receivedOnDate', { date: formatters.formatDate(line.receivedOn) }),
-      ),
+      ],
       value: t('inventory.left', { quantity: formatQuantity(line.baseUnits.closing, line.unit) }),
     }),
   };

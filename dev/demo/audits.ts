@@ -61,10 +61,10 @@ const DRAFT_AUDIT: AuditPlan = {
       picture: 'leaves',
       taskTitle: 'Mend the insect net',
     },
+    seedLots: { answer: 'no' },
     mediaReuse: { answer: 'na' },
     waterTest: { answer: 'yes', note: 'The laboratory report is in the office file.' },
     sickPlantRemoval: { answer: 'yes', picture: 'spottedLeaf' },
-    expiredStock: { answer: 'no' },
   },
 };
 

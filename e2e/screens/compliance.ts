@@ -69,12 +69,12 @@ export const complianceScreens: ScreenCase[] = [
   {
     name: 'audit-evidence',
     route: 'AuditSection',
-    params: selectAudit('draft', 'store'),
+    params: selectAudit('draft', 'seed'),
     prepare: (phone, t) => phone.getButton(t('tasks.add')).scrollIntoViewIfNeeded(),
   },
   { name: 'audit-section-final', route: 'AuditSection', params: selectAudit('final', 'water') },
   { name: 'audit-note-form', route: 'AuditNoteForm', params: selectDraftItem('tunnelCovers') },
-  { name: 'audit-task-form', route: 'AuditTaskForm', params: selectDraftItem('expiredStock') },
+  { name: 'audit-task-form', route: 'AuditTaskForm', params: selectDraftItem('seedLots') },
   {
     name: 'export-language',
     route: 'Audit',

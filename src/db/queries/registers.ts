@@ -7,7 +7,7 @@ import type { RegisterType } from '@/types/features/registers';
 import { applications, harvests, irrigationLogs, products, stockLots } from '../schema';
 import { isNotDeleted } from '../sql';
 import type { Db } from '../types';
-import { coversTunnel } from './applicationCoverage';
+import { coversTunnel, toLocalDate } from './applicationCoverage';
 import {
   isFertilizerApplication,
   isPesticideApplication,
@@ -41,8 +41,11 @@ function isApplicationInFilter({ range, tunnelId }: RegisterFilter): SQL | undef
   );
 }
 
+/** The products of an irrigation log sort directly after that log. */
 function selectApplicationKeys(filter: RegisterFilter, condition: SQL): SQL {
-  return sql`select ${applications.id}, datetime(${applications.appliedAt}, 'localtime') as sort_key
+  const { id, appliedAt, irrigationLogId } = applications;
+  const sortKey = sql`${toLocalDate(appliedAt)} || coalesce(${irrigationLogId}, '') || ${appliedAt}`;
+  return sql`select ${id}, ${sortKey} as sort_key
     from ${applications} where ${isApplicationInFilter(filter)} and ${condition}`;
 }
 
@@ -53,8 +56,8 @@ function selectFertilizerKeys(filter: RegisterFilter): SQL {
     filter.tunnelId ? eq(irrigationLogs.tunnelId, filter.tunnelId) : undefined,
   );
   return sql`${selectApplicationKeys(filter, isFertilizerApplication)} union all
-    select ${irrigationLogs.id}, ${irrigationLogs.date} from ${irrigationLogs}
-    where ${isIrrigationInFilter}`;
+    select ${irrigationLogs.id}, ${irrigationLogs.date} || ${irrigationLogs.id}
+    from ${irrigationLogs} where ${isIrrigationInFilter}`;
 }
 
 function selectHarvestKeys({ range, tunnelId }: RegisterFilter): SQL {

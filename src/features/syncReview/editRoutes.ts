@@ -38,7 +38,7 @@ const EDIT_ROUTES: { [Type in RecordType]?: (record: StoredRecord<Type>) => Rout
   }),
   marketPrice: ({ id }) => ({ name: 'MarketPriceForm', params: { marketPriceId: id } }),
   irrigationLog: ({ id }) => ({ name: 'IrrigationForm', params: { irrigationLogId: id } }),
-  fertigationRecipe: () => ({ name: 'Water', params: undefined }),
+  fertigationRecipe: ({ id }) => ({ name: 'RecipeForm', params: { recipeId: id } }),
   expense: ({ id }) => ({ name: 'ExpenseForm', params: { expenseId: id } }),
   worker: ({ id }) => ({ name: 'WorkerForm', params: { workerId: id } }),
   workerPayment: ({ id, workerId }) => ({

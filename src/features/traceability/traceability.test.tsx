@@ -32,7 +32,9 @@ test('the PDF holds the chain from seed lot to buyer', async () => {
   await pressButton('Export PDF');
   await pressButton('English');
   await waitFor(() =>
-    expect(device.documents[0]?.html).toMatch(/SL-77.*T1.*Grade A 10 kg.*Sunil.*Copper fungicide/s),
+    expect(device.documents[0]?.html).toMatch(
+      /SL-77.*T1.*Grade A 10\skg.*Sunil.*Copper fungicide/s,
+    ),
   );
 });
 

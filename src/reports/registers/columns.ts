@@ -1,4 +1,5 @@
 import { BASE_UNITS_PER_UNIT } from '@/domain/stock';
+import { formatWithUnit } from '@/i18n/formatters';
 import { formatNumber } from '@/i18n/numberFormat';
 import { formatQuantity } from '@/i18n/quantityFormat';
 import type { CalendarDate, ProductUnit } from '@/types/records';
@@ -61,7 +62,7 @@ export function createNumberColumn<Line>(
   function getText(line: Line): string | null {
     const value = getValue(line);
     if (typeof value !== 'number') return value;
-    return unit ? `${formatNumber(value, 3)} ${unit}` : formatNumber(value, 3);
+    return unit ? formatWithUnit(value, unit) : formatNumber(value, 3);
   }
   return { header, unit, getValue, getText };
 }

@@ -54,10 +54,10 @@ export function defineFertilizerRegister(locale: Locale): RegisterDefinition<Fer
             ({ irrigation }) => irrigation && irrigation.volumeMl / ML_PER_LITRE,
             { unit: 'L' },
           ),
-          createTextColumn(t('registers.columns.recipe'), (line) => line.irrigation?.recipeName),
           createNumberColumn(t('registers.columns.duration'), (line) => line.irrigation?.minutes, {
             unit: 'min',
           }),
+          createTextColumn(t('registers.columns.recipe'), (line) => line.irrigation?.recipeName),
         ],
       },
       {

@@ -32,7 +32,7 @@ export function AnswerButtons({ label, value, onChange }: AnswerButtonsProps): R
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(answer)}
-            className="min-h-14 min-w-16 max-w-full grow items-center justify-center rounded-2xl px-2 py-1 active:opacity-70"
+            className="min-h-14 min-w-14 max-w-full grow items-center justify-center rounded-2xl px-1.5 py-1 active:opacity-70"
             style={{ backgroundColor: colors[isSelected ? TONES[tone].foreground : 'input'] }}
           >
             <Icon name={icon} size={18} color={textColor} />

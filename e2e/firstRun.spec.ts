@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test('acceptance 1: registering and onboarding with T1 leads to the empty task card', async ({
+test('acceptance 1: registering and onboarding with T1 shows the empty task card and T1', async ({
   launchPhone,
   credentials,
 }) => {
@@ -8,6 +8,8 @@ test('acceptance 1: registering and onboarding with T1 leads to the empty task c
   await phone.register(credentials, 'T1');
 
   await expect(phone.getText('No tasks for today')).toBeVisible();
+  await phone.tapButton('Farm', 'tab');
+  await expect(phone.getText('T1')).toBeVisible();
 });
 
 test('acceptance 11: switching to Tamil changes the labels without a restart', async ({

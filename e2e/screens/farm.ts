@@ -86,4 +86,5 @@ export const farmScreens: ScreenCase[] = [
     params: getRowParams,
     prepare: (phone, t) => phone.fillField(t('farm.bags.count'), '5'),
   },
+  { name: 'today-set-up', farm: 'empty', route: 'Tabs' },
 ];

@@ -45,6 +45,19 @@ export const plantsScreens: ScreenCase[] = [
   },
   {
     ...plantCase,
+    name: 'plant-move-back',
+    async prepare(phone, t) {
+      await phone.tapButton(t('plants.menu.moveBack', { stage: t('common.stages.vegetative') }));
+      await phone.getText(t('plants.revert.message')).waitFor();
+    },
+  },
+  {
+    ...plantCase,
+    name: 'planting-date-form',
+    prepare: (phone, t) => phone.tapButton(t('plants.plantingDate.action')),
+  },
+  {
+    ...plantCase,
     name: 'plant-qr-code',
     prepare: (phone, t) => phone.tapButton(t('plants.label.title')),
   },

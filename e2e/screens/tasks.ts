@@ -92,6 +92,28 @@ export const tasksScreens: ScreenCase[] = [
     prepare: (phone, t) =>
       phone.getText(t('tasks.upcoming')).evaluate((heading) => heading.scrollIntoView()),
   },
-  { name: 'calendar-empty', farm: 'empty', ...CALENDAR },
+  {
+    name: 'calendar-empty',
+    farm: 'empty',
+    ...CALENDAR,
+    prepare: (phone, t) => phone.tapButton(t('common.next')),
+  },
   { name: 'task-rules-empty', farm: 'empty', route: 'TaskRules' },
+  {
+    name: 'today-all-done',
+    farm: 'empty',
+    route: 'TunnelForm',
+    async prepare(phone, t) {
+      await phone.fillField(t('common.name'), 'Upper terrace');
+      await phone.tapButton(t('common.save'));
+      await phone.tapButton(t('farm.tunnel.addTask'));
+      await phone.getText(t('tasks.form.dueDate')).waitFor();
+      await phone.tapButton(t('common.save'));
+      await phone.getButton(t('farm.tunnel.labels')).waitFor();
+      await phone.openScreen('Tabs');
+      // The last match is the task's check button.
+      await phone.tapButton(/Upper terrace/);
+      await phone.getText(t('today.finished.title')).waitFor();
+    },
+  },
 ];

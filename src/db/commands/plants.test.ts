@@ -67,6 +67,24 @@ test('a dead plant is not revived into a bag that another batch holds', async ()
   });
 });
 
+test('a dead plant is not revived beside its replacement', async () => {
+  await changeFirstPlant(MARK_DEAD);
+  phone.clock.setTime('2027-04-10T09:00');
+  await phone.write(plantBags, planting);
+  expect(await changeFirstPlant({ type: 'setHealth', health: 'healthy' })).toEqual({
+    changedCount: 0,
+    skippedCounts: { bagUnavailable: 1 },
+  });
+});
+
+test('a dead plant is revived beside one that was planted with it', async () => {
+  await changeFirstPlant(MARK_DEAD);
+  const { plantIds } = await phone.write(plantBags, { ...planting, plantsPerBag: 2 });
+  await phone.write(changePlants, [plantIds[0]], MARK_DEAD);
+  await phone.write(changePlants, [plantIds[0]], { type: 'setHealth', health: 'healthy' });
+  expect(await getPlant(plantIds[0])).toMatchObject({ health: 'healthy' });
+});
+
 test('a planting date in the future is refused', async () => {
   await expect(
     phone.write(createUnplacedPlants, { ...planting, plantCount: 1, plantedOn: '2027-04-11' }),

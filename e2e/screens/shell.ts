@@ -54,7 +54,12 @@ export const shellScreens: ScreenCase[] = [
       await phone.tapButton(t('auth.register'));
     },
   },
-  { name: 'more', route: 'Tabs', params: { screen: 'More' } },
+  {
+    name: 'more',
+    route: 'Tabs',
+    params: { screen: 'More' },
+    prepare: (phone) => phone.getText(/Rs/).waitFor(),
+  },
   {
     name: 'quick-log',
     route: 'Tabs',

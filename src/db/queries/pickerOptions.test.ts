@@ -1,4 +1,9 @@
-import { buildActiveBatch, buildBatch, buildPlantedTunnel, buildTunnel } from '@dev/testing/builders';
+import {
+  buildActiveBatch,
+  buildBatch,
+  buildPlantedTunnel,
+  buildTunnel,
+} from '@dev/testing/builders';
 import { createTestPhone } from '@dev/testing/testPhone';
 
 import { listPlantOptions } from './pickerOptions';

@@ -7,6 +7,7 @@ import {
   FormNumberField,
   FormScreen,
   FormTextField,
+  useFormDatabase,
   useSubmission,
 } from '@/components/forms';
 import { FormCropPicker, FormPhotoField } from '@/components/records';
@@ -14,7 +15,6 @@ import { saveBatch } from '@/db/commands/batches';
 import { getBatchFormContext, type BatchFormContext } from '@/db/queries/batches';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 
 import { useBatchForm } from './useBatchForm';
 
@@ -27,7 +27,7 @@ interface BatchFormProps {
 function BatchForm({ title, context, returnsToCaller }: BatchFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const { batch, plan } = context;
   const [isNameTyped, setIsNameTyped] = useState(false);
   const form = useBatchForm(context, isNameTyped);

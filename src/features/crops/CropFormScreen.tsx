@@ -7,6 +7,7 @@ import {
   FormScreen,
   FormTextField,
   RecordLoader,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -14,14 +15,13 @@ import { deleteCrop, saveCrop } from '@/db/commands/crops';
 import type { Crop } from '@/db/schema';
 import { toInputText } from '@/domain/numbers';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useDatabase } from '@/hooks/useFarm';
 
 const MAX_DAYS = 1000;
 
 function CropForm({ crop }: { crop: Crop | null }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const form = useValidatedForm(
     {
       name: crop?.name ?? '',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/common';
+import { useFormDatabase } from '@/components/forms';
 import {
   createIssueReport,
   deleteIssueReport,
@@ -40,7 +41,7 @@ function NewReportForm({ plantIds }: { plantIds: string[] }): ReactNode {
 function EditReportForm({ reportId }: { reportId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const reportQuery = useDatabaseQuery(getIssueReport, reportId);
   return (
     <QueryScreen title={t('healthIssues.edit')} query={reportQuery}>

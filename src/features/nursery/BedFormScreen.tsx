@@ -6,6 +6,7 @@ import {
   FormScreen,
   FormTextField,
   RecordLoader,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -13,12 +14,11 @@ import { deleteBed, saveBed } from '@/db/commands/nursery';
 import type { NurseryBed } from '@/db/schema';
 import { toInputText } from '@/domain/numbers';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useDatabase } from '@/hooks/useFarm';
 
 function BedForm({ bed }: { bed: NurseryBed | null }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const form = useValidatedForm(
     { name: bed?.name ?? '', capacity: toInputText(bed?.capacity) },
     (rules) => ({

@@ -9,6 +9,7 @@ import {
   FormScreen,
   readTypedNumber,
   useBoundField,
+  useFormDatabase,
   useSubmission,
   type BoundField,
 } from '@/components/forms';
@@ -19,7 +20,6 @@ import { sumBy } from '@/domain/collections';
 import { countRemainingSeedlings } from '@/domain/nursery';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 
 import { BedPicker } from './BedPicker';
 import { CapacityWarning } from './CapacityWarning';
@@ -34,7 +34,7 @@ interface SowingFormProps {
 function SowingForm({ title, context, bedId }: SowingFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const { sowing, beds } = context;
   const form = useSowingForm(context, bedId);
   const submission = useSubmission(form, {

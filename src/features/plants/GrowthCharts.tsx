@@ -18,7 +18,7 @@ export function GrowthCharts({
   measurements: readonly Measurement[];
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, lengthUnits } = useFormatters();
+  const { formatDate, formatDayAndMonth, lengthUnits } = useFormatters();
   const { formatValue } = useGrowthFormatters();
   const [selectedMetric, setSelectedMetric] = useState<GrowthMetric>();
   const trends = listGrowthTrends(measurements);
@@ -49,6 +49,7 @@ export function GrowthCharts({
         <LineChart
           key={metric}
           labels={points.map((point) => formatDate(point.date))}
+          axisLabels={points.map((point) => formatDayAndMonth(point.date))}
           positions={points.map((point) => countDaysBetween(latest.date, point.date))}
           series={[
             { name: t(`plants.metrics.${metric}`), values: points.map((point) => point.value) },

@@ -8,6 +8,7 @@ import {
   FormNumberField,
   FormScreen,
   RecordLoader,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -25,7 +26,6 @@ import { MM_PER_LENGTH_UNIT } from '@/domain/units';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { FormPlantPicker } from './FormPlantPicker';
@@ -51,7 +51,7 @@ function useLatestValueHints(plantId: string | null): Partial<Record<GrowthMetri
 
 function MeasurementForm({ plantId, measurement }: MeasurementFormProps): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const today = useToday();
   const heightUnit = useFormatters().lengthUnits.short;
   const scale = MM_PER_LENGTH_UNIT[heightUnit];

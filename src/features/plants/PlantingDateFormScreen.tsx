@@ -6,13 +6,13 @@ import {
   FormDateField,
   FormScreen,
   RecordLoader,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
 import { setPlantingDate } from '@/db/commands/plantingDates';
 import type { Plant } from '@/db/schema';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useDatabase } from '@/hooks/useFarm';
 
 interface PlantingDateFormProps {
   plantIds: string[];
@@ -21,7 +21,7 @@ interface PlantingDateFormProps {
 
 function PlantingDateForm({ plantIds, firstPlant }: PlantingDateFormProps): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const count = plantIds.length;
   const form = useValidatedForm({ plantedOn: firstPlant.plantedOn }, (rules) => ({
     plantedOn: rules.logDate(),

@@ -9,6 +9,7 @@ import {
   FormScreen,
   FormTextField,
   readTypedNumber,
+  useFormDatabase,
   useSubmission,
 } from '@/components/forms';
 import { FormCropPicker } from '@/components/records';
@@ -18,7 +19,6 @@ import type { SeasonPlan } from '@/db/schema';
 import type { Season } from '@/domain/seasons';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 
 import { OverCapacityBanner } from './CapacitySummary';
 import { formatSeasonName } from './formatSeasonName';
@@ -39,7 +39,7 @@ export function SeasonPlanForm({
 }: SeasonPlanFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const form = useSeasonPlanForm(plan, defaultSeason);
   const submission = useSubmission(form, {
     async save({ customName, ...fields }) {

@@ -2,11 +2,16 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, RecordLoader, useSubmission, useValidatedForm } from '@/components/forms';
+import {
+  FormScreen,
+  RecordLoader,
+  useFormDatabase,
+  useSubmission,
+  useValidatedForm,
+} from '@/components/forms';
 import { deleteCarePlanStep, saveCarePlanStep } from '@/db/commands/taskRules';
 import type { CarePlanStep } from '@/db/schema';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useDatabase } from '@/hooks/useFarm';
 
 import { TemplateFields, TimingFields } from './TemplateFields';
 import { buildTemplateRules, buildTemplateValues, toTriggeredTemplate } from './templateValues';
@@ -20,7 +25,7 @@ function CarePlanStepForm({
   cropId: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const form = useValidatedForm(buildTemplateValues(step), (rules, values) =>
     buildTemplateRules(t, rules, values),
   );

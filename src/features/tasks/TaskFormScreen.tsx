@@ -6,6 +6,7 @@ import {
   FormDateField,
   FormScreen,
   RecordLoader,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -17,7 +18,6 @@ import type { Db } from '@/db/types';
 import { pickTarget } from '@/domain/tasks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
-import { useDatabase } from '@/hooks/useFarm';
 import type { Target } from '@/types/records';
 import type { RouteParams } from '@/types/routes';
 
@@ -37,7 +37,7 @@ interface TaskFormProps {
 
 function TaskForm({ task, params }: TaskFormProps): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const today = useToday();
   const { isGroup = false } = params;
   const form = useValidatedForm(

@@ -2,12 +2,17 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, RecordLoader, useSubmission, useValidatedForm } from '@/components/forms';
+import {
+  FormScreen,
+  RecordLoader,
+  useFormDatabase,
+  useSubmission,
+  useValidatedForm,
+} from '@/components/forms';
 import { deleteTaskRule, saveTaskRule } from '@/db/commands/taskRules';
 import type { TaskRule } from '@/db/schema';
 import { pickTarget } from '@/domain/tasks';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
-import { useDatabase } from '@/hooks/useFarm';
 import type { Target } from '@/types/records';
 
 import { TargetField, TemplateFields, TimingFields } from './TemplateFields';
@@ -21,7 +26,7 @@ interface TaskRuleFormProps {
 
 function TaskRuleForm({ rule, initialTarget }: TaskRuleFormProps): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const form = useValidatedForm(
     { ...buildTemplateValues(rule), target: rule ? pickTarget(rule) : initialTarget },
     (rules, values) => ({

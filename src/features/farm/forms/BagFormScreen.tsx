@@ -2,13 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, QueryScreen } from '@/components/common';
-import { FormNumberField, FormScreen, useSubmission, useValidatedForm } from '@/components/forms';
+import {
+  FormNumberField,
+  FormScreen,
+  useFormDatabase,
+  useSubmission,
+  useValidatedForm,
+} from '@/components/forms';
 import { deleteBags, setBagVolume } from '@/db/commands/bags';
 import { listBagVolumes, type BagVolume } from '@/db/queries/rows';
 import { toInputText } from '@/domain/numbers';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 
 import { VOLUME_INPUT } from './numberInputs';
 
@@ -19,7 +24,7 @@ interface BagFormProps {
 
 function BagForm({ bagIds, volumes }: BagFormProps): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const isMixed = volumes.length > 1;
   const name =
     bagIds.length === 1 ? volumes[0].code : t('common.bagCount', { count: bagIds.length });

@@ -7,6 +7,7 @@ import {
   FormNumberField,
   FormScreen,
   readTypedNumber,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -15,7 +16,6 @@ import { getRowDetail, type RowDetail } from '@/db/queries/rows';
 import { toInputText } from '@/domain/numbers';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 
 import { CapacityNotice } from './CapacityNotice';
 import { useLengthInput } from './numberInputs';
@@ -23,7 +23,7 @@ import { RowHeading } from './RowHeading';
 
 function RowForm({ row }: { row: RowDetail }): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const spacing = useLengthInput('short');
   const form = useValidatedForm(
     { bagSpacingMm: toInputText(row.bagSpacingMm, spacing.scale) },

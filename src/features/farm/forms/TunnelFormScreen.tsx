@@ -7,6 +7,7 @@ import {
   FormScreen,
   FormTextField,
   RecordLoader,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -17,7 +18,6 @@ import { findChangedCode } from '@/domain/codes';
 import { toInputText } from '@/domain/numbers';
 import { NO_PHOTO_CHANGES } from '@/domain/photos';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useDatabase } from '@/hooks/useFarm';
 import type { Confirmation } from '@/hooks/useFeedback';
 import type { Translate } from '@/i18n';
 import { formatTunnelName } from '@/i18n/formatters';
@@ -47,7 +47,7 @@ function getRecodeConfirmation(
 function TunnelForm({ tunnel, returnsToCaller }: TunnelFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const length = useLengthInput('long');
   const form = useValidatedForm(
     {

@@ -29,11 +29,12 @@ export function RankedBar({
 }: RankedBarProps): ReactNode {
   const isNegative = value < 0;
   return (
-    <OptionalPressable onPress={onPress} className="min-h-12 flex-row items-center gap-3">
+    <OptionalPressable onPress={onPress} className="min-h-12 flex-row items-center gap-3 py-1">
       {leading}
       <View className="flex-1 gap-1.5">
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text variant="caption" className="shrink">
+        <View className="flex-row flex-wrap items-end gap-x-3">
+          {' '}
+          <Text variant="caption" className="shrink grow basis-28">
             {label}
           </Text>
           <Text variant="label" color={isNegative ? 'error' : 'text'} className="shrink">

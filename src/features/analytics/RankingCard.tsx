@@ -21,7 +21,7 @@ export function RankingCard({ title, caption, bars, children }: RankingCardProps
   const { t } = useTranslation();
   const [shownCount, setShownCount] = useState(INITIAL_BAR_COUNT);
   const shownBars = [...bars].sort((a, b) => b.value - a.value).slice(0, shownCount);
-  const maxValue = Math.max(1, ...bars.map((bar) => Math.abs(bar.value)));
+  const maxValue = Math.max(1, ...shownBars.map((bar) => Math.abs(bar.value)));
   return (
     <ChartCard title={title} caption={caption}>
       <View className="gap-1">

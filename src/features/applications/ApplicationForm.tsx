@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, useSubmission, useValidatedForm } from '@/components/forms';
+import { FormScreen, useFormDatabase, useSubmission, useValidatedForm } from '@/components/forms';
 import {
   saveTank,
   StockShortageError,
@@ -16,7 +16,6 @@ import { StockShortageSheet } from '@/features/inventory';
 import { useNow } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useDatabase } from '@/hooks/useFarm';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ProductType, Target } from '@/types/records';
 
@@ -26,7 +25,6 @@ import { describeReopening, describeStockLeft, previewLine, type LinePreview } f
 import { buildTankRules } from './tankRules';
 import { toTankValues, type TankOutput } from './tankValues';
 import { useCurrentTimeDefault } from './useCurrentTimeDefault';
-import { useOverwriteConfirmation } from './useOverwriteConfirmation';
 import { useTankPrefill } from './useTankPrefill';
 
 export interface ApplicationFormProps {
@@ -59,7 +57,7 @@ export function ApplicationForm({
 }: ApplicationFormProps): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const shortageSheet = useDisclosure();
   const [shortage, setShortage] = useState<StockShortage>();
   const { data: products = [] } = useDatabaseQuery(listProductStocks);
@@ -81,7 +79,6 @@ export function ApplicationForm({
     ...(isMix ? [] : stockTexts),
     ...describeReopening(t, formatters, previews, appliedAt),
   ];
-  const overwriteConfirmation = useOverwriteConfirmation(savedApplications);
   const prefill = useTankPrefill(form);
   useCurrentTimeDefault(form, tankId === undefined);
 
@@ -90,7 +87,6 @@ export function ApplicationForm({
       database.write((transaction) =>
         saveTank(transaction, { ...toTankInput(output, previews), tankId }),
       ),
-    getConfirmation: () => overwriteConfirmation,
     errorFields: { 'common.errors.futureDate': 'time' },
     onError(error) {
       if (!(error instanceof StockShortageError)) return false;

@@ -9,6 +9,7 @@ import {
   FormScreen,
   FormTextField,
   RecordLoader,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -25,7 +26,6 @@ import { CENTS_PER_UNIT } from '@/domain/units';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 import type { ExpenseCategory } from '@/types/records';
 
 import { CATEGORY_APPEARANCE } from './categoryAppearance';
@@ -39,7 +39,7 @@ interface ExpenseFormProps {
 
 function ExpenseForm({ expense, defaults }: ExpenseFormProps): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const today = useToday();
   const { category, batchId, tunnelId } = expense ?? defaults;
   const form = useValidatedForm(

@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen, Text } from '@/components/common';
-import { FormMoneyField, FormScreen, useSubmission, useValidatedForm } from '@/components/forms';
+import {
+  FormMoneyField,
+  FormScreen,
+  useFormDatabase,
+  useSubmission,
+  useValidatedForm,
+} from '@/components/forms';
 import { deleteBudgets, saveBudgets } from '@/db/commands/budgets';
 import { listBudgets } from '@/db/queries/budgets';
 import { listCategorySpending } from '@/db/queries/costs';
@@ -14,7 +20,6 @@ import { toInputText } from '@/domain/numbers';
 import { CENTS_PER_UNIT } from '@/domain/units';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ExpenseCategory } from '@/types/records';
 
@@ -26,7 +31,7 @@ function BudgetForm({
   budgets: readonly Budget[];
 }): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const { formatMoney, formatMonth } = useFormatters();
   const { data: previousSpending = [] } = useDatabaseQuery(
     listCategorySpending,

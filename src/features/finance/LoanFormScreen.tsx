@@ -12,6 +12,7 @@ import {
   FormScreen,
   FormTextField,
   RecordLoader,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -19,7 +20,6 @@ import { deleteLoan, saveLoan } from '@/db/commands/loans';
 import type { Loan } from '@/db/schema';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
-import { useDatabase } from '@/hooks/useFarm';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { InterestMethod } from '@/types/records';
 
@@ -30,7 +30,7 @@ const INTEREST_METHODS: readonly InterestMethod[] = ['reducing', 'flat'];
 function LoanForm({ loan }: { loan: Loan | null }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const { formatMoney } = useFormatters();
   const today = useToday();
   const form = useValidatedForm(getLoanValues(loan, today), (rules) => ({

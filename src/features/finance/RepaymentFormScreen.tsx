@@ -7,6 +7,7 @@ import {
   FormMoneyField,
   FormScreen,
   RecordLoader,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -16,7 +17,6 @@ import { toInputText } from '@/domain/numbers';
 import { CENTS_PER_UNIT } from '@/domain/units';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
-import { useDatabase } from '@/hooks/useFarm';
 import { useRecord } from '@/hooks/useRecord';
 
 interface RepaymentFormProps {
@@ -27,7 +27,7 @@ interface RepaymentFormProps {
 
 function RepaymentForm({ loanId, repayment, defaultAmountCents }: RepaymentFormProps): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const today = useToday();
   const loan = useRecord('loan', loanId);
   const form = useValidatedForm(

@@ -8,6 +8,7 @@ import {
   FormScreen,
   FormTextField,
   RecordLoader,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -17,11 +18,10 @@ import { toInputText } from '@/domain/numbers';
 import { CENTS_PER_UNIT } from '@/domain/units';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
-import { useDatabase } from '@/hooks/useFarm';
 
 function SubsidyForm({ subsidy }: { subsidy: Subsidy | null }): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const today = useToday();
   const form = useValidatedForm(
     {

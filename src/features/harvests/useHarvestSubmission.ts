@@ -2,14 +2,13 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetStateProps } from '@/components/common';
-import { useSubmission, type Submission } from '@/components/forms';
+import { useFormDatabase, useSubmission, type Submission } from '@/components/forms';
 import { savePicking } from '@/db/commands/harvests';
 import { PhiViolationError } from '@/db/commands/phiOverrides';
 import { getPicking } from '@/db/queries/harvests';
 import type { SafetyWindow } from '@/db/queries/safetyWindows';
 import { combineDateAndTime } from '@/domain/dates';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { useDatabase } from '@/hooks/useFarm';
 
 import { toHarvestLine, type HarvestForm } from './harvestFormValues';
 
@@ -25,7 +24,7 @@ export function useHarvestSubmission(
   pickingId: string | undefined,
 ): HarvestSubmission {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const warningSheet = useDisclosure();
   const [windows, setWindows] = useState<SafetyWindow[]>([]);
   const overrideReasonRef = useRef<string>(undefined);

@@ -7,6 +7,7 @@ import {
   FormNumberField,
   FormScreen,
   FormTextField,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -16,7 +17,6 @@ import type { StockAdjustment } from '@/db/schema';
 import { toInputText } from '@/domain/numbers';
 import { BASE_UNITS_PER_UNIT } from '@/domain/stock';
 import { useToday } from '@/hooks/useClock';
-import { useDatabase } from '@/hooks/useFarm';
 
 import { LotHeader } from './LotHeader';
 
@@ -30,7 +30,7 @@ interface AdjustmentFormProps {
 /** Writes stock off, or corrects the difference that a recount or write-off stored. */
 export function AdjustmentForm({ detail, adjustment }: AdjustmentFormProps): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const today = useToday();
   const { lot, product } = detail;
   const type = adjustment?.type ?? 'writeOff';

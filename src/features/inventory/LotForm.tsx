@@ -9,6 +9,7 @@ import {
   FormNumberField,
   FormScreen,
   FormTextField,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -20,7 +21,6 @@ import { BASE_UNITS_PER_UNIT } from '@/domain/stock';
 import { CENTS_PER_UNIT } from '@/domain/units';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
-import { useDatabase } from '@/hooks/useFarm';
 import { useIsWorkerMode } from '@/hooks/useStore';
 import type { CalendarDate, ProductUnit } from '@/types/records';
 
@@ -38,7 +38,7 @@ interface LotFormProps {
 export function LotForm({ products, initialProductId, detail }: LotFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const isWorkerMode = useIsWorkerMode();
   const today = useToday();
   const lot = detail?.lot;

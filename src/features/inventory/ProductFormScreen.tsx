@@ -9,6 +9,7 @@ import {
   FormScreen,
   FormTextField,
   RecordLoader,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -17,7 +18,6 @@ import type { Product } from '@/db/schema';
 import { toInputText } from '@/domain/numbers';
 import { BASE_UNITS_PER_UNIT, PRODUCT_TYPES, PRODUCT_UNITS } from '@/domain/stock';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useDatabase } from '@/hooks/useFarm';
 import type { ProductType, ProductUnit } from '@/types/records';
 
 const DETAIL_FIELDS = [
@@ -35,7 +35,7 @@ interface ProductFormProps {
 function ProductForm({ product, returnsToCaller }: ProductFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const initialUnit = product?.unit ?? 'kg';
   const form = useValidatedForm(
     {

@@ -6,6 +6,7 @@ import {
   FormScreen,
   FormTextField,
   RecordLoader,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -14,12 +15,11 @@ import type { Worker } from '@/db/schema';
 import { toInputText } from '@/domain/numbers';
 import { CENTS_PER_UNIT } from '@/domain/units';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useDatabase } from '@/hooks/useFarm';
 
 function WorkerForm({ worker }: { worker: Worker | null }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const form = useValidatedForm(
     {
       name: worker?.name ?? '',

@@ -9,6 +9,7 @@ import {
   FormMoneyField,
   FormScreen,
   FormTextField,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -18,7 +19,6 @@ import { CostLinkFields } from '@/features/expenses';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 import type { WorkerPaymentType } from '@/types/records';
 
 import { createPaymentRules, getPaymentValues } from './paymentValues';
@@ -34,7 +34,7 @@ interface PaymentFormProps {
 
 function PaymentForm({ workerId, defaultType, context }: PaymentFormProps): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const { worker, payment, balanceCents } = context;
   const [isAmountTyped, setIsAmountTyped] = useState(payment !== null);
   const form = useValidatedForm(

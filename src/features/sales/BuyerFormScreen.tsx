@@ -5,18 +5,18 @@ import {
   FormScreen,
   FormTextField,
   RecordLoader,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
 import { deleteBuyer, saveBuyer } from '@/db/commands/sales';
 import type { Buyer } from '@/db/schema';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
-import { useDatabase } from '@/hooks/useFarm';
 
 function BuyerForm({ buyer }: { buyer: Buyer | null }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const form = useValidatedForm(
     { name: buyer?.name ?? '', contact: buyer?.contact ?? '' },
     (rules) => ({ name: rules.requiredText(), contact: rules.optionalNote() }),

@@ -8,6 +8,7 @@ import {
   FormScreen,
   FormTextField,
   RecordLoader,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -20,7 +21,6 @@ import { CENTS_PER_UNIT } from '@/domain/units';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { useBalanceFormatter } from './useBalanceFormatter';
@@ -32,7 +32,7 @@ interface BuyerPaymentFormProps {
 
 function BuyerPaymentForm({ buyer, payment }: BuyerPaymentFormProps): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const today = useToday();
   const { formatMoney } = useFormatters();
   const formatBalance = useBalanceFormatter();

@@ -7,6 +7,7 @@ import {
   FormMoneyField,
   FormScreen,
   RecordLoader,
+  useFormDatabase,
   useSubmission,
   useValidatedForm,
 } from '@/components/forms';
@@ -21,7 +22,6 @@ import { CENTS_PER_UNIT } from '@/domain/units';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 import { useLanguage } from '@/hooks/useLanguage';
 
 import { FormMarketField } from './MarketField';
@@ -33,7 +33,7 @@ interface MarketPriceFormProps {
 
 function MarketPriceForm({ price, defaults }: MarketPriceFormProps): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const today = useToday();
   const [language] = useLanguage();
   const { cropId, market } = price ?? defaults;

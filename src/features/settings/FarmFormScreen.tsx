@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, useSubmission } from '@/components/forms';
+import { FormScreen, useFormDatabase, useSubmission } from '@/components/forms';
 import { updateFarm } from '@/db/commands/farm';
-import { useDatabase, useFarmProfile } from '@/hooks/useFarm';
+import { useFarmProfile } from '@/hooks/useFarm';
 import { useLanguage } from '@/hooks/useLanguage';
 
 import { FarmFields, useFarmForm } from './FarmFields';
 
 export function FarmFormScreen(): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const profile = useFarmProfile();
   const [phoneLanguage] = useLanguage();
   const form = useFarmForm();

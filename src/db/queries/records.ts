@@ -14,6 +14,7 @@ export async function listRecordsByIds<Type extends RecordType>(
   type: Type,
   ids: readonly string[],
 ): Promise<StoredRecord<Type>[]> {
+  if (ids.length === 0) return [];
   const table: SQLiteTable = recordTables[type];
   const records = await db.select().from(table).where(isInList(recordTables[type].id, ids));
   return records as StoredRecord<Type>[];

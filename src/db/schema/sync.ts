@@ -21,7 +21,6 @@ export const syncQueue = sqliteTable(
   },
   (table) => [index('sync_queue_by_priority').on(table.errorCode, table.priority)],
 );
-export type QueueEntry = typeof syncQueue.$inferSelect;
 
 /** One entry for each photo file that waits to be uploaded. */
 export const photoUploads = sqliteTable('photo_uploads', {

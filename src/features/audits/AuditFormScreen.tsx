@@ -7,7 +7,7 @@ import {
   FormScreen,
   FormTextField,
   RecordLoader,
-  useSubmission,
+  useFormDatabase, useSubmission,
   useValidatedForm,
 } from '@/components/forms';
 import { createAudit, deleteAudit, updateAudit } from '@/db/commands/audits';
@@ -15,12 +15,11 @@ import type { Audit } from '@/db/schema';
 import { AUDIT_QUESTIONS } from '@/domain/auditTemplate';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
-import { useDatabase } from '@/hooks/useFarm';
 
 function AuditForm({ audit }: { audit: Audit | null }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const today = useToday();
   const form = useValidatedForm(
     { date: audit?.date ?? today, auditor: audit?.auditor ?? '' },

@@ -2,19 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen, Text } from '@/components/common';
-import { FormScreen, FormTextField, useSubmission, useValidatedForm } from '@/components/forms';
+import { FormScreen, FormTextField, useFormDatabase, useSubmission, useValidatedForm } from '@/components/forms';
 import { FormPhotoField } from '@/components/records';
 import { saveItemNote } from '@/db/commands/audits';
 import { getChecklistItem, type ChecklistItem } from '@/db/queries/audits';
 import { NO_PHOTO_CHANGES, type PhotoChanges } from '@/domain/photos';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 import { formatQuestion } from '@/reports/auditLabels';
 
 function AuditNoteForm({ item }: { item: ChecklistItem }): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const form = useValidatedForm({ note: item.note ?? '', photos: NO_PHOTO_CHANGES }, (rules) => ({
     note: rules.optionalNote(),
     photos: rules.anyValue<PhotoChanges>(),

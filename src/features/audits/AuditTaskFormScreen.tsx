@@ -6,7 +6,7 @@ import {
   FormDateField,
   FormScreen,
   FormTextField,
-  useSubmission,
+  useFormDatabase, useSubmission,
   useValidatedForm,
 } from '@/components/forms';
 import { FormTargetPicker } from '@/components/records';
@@ -16,7 +16,6 @@ import { addDays } from '@/domain/dates';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useDatabase } from '@/hooks/useFarm';
 import { joinParts } from '@/i18n/formatters';
 import { formatQuestion } from '@/reports/auditLabels';
 import type { Target } from '@/types/records';
@@ -27,7 +26,7 @@ const DEFAULT_DUE_DAY_COUNT = 7;
 
 function AuditTaskForm({ item }: { item: ChecklistItem }): ReactNode {
   const { t } = useTranslation();
-  const database = useDatabase();
+  const database = useFormDatabase();
   const question = formatQuestion(t, item);
   const form = useValidatedForm(
     { title: '', target: null, dueDate: addDays(useToday(), DEFAULT_DUE_DAY_COUNT) },

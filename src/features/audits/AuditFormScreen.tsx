@@ -7,7 +7,8 @@ import {
   FormScreen,
   FormTextField,
   RecordLoader,
-  useFormDatabase, useSubmission,
+  useFormDatabase,
+  useSubmission,
   useValidatedForm,
 } from '@/components/forms';
 import { createAudit, deleteAudit, updateAudit } from '@/db/commands/audits';

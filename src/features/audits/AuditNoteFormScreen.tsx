@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen, Text } from '@/components/common';
-import { FormScreen, FormTextField, useFormDatabase, useSubmission, useValidatedForm } from '@/components/forms';
+import {
+  FormScreen,
+  FormTextField,
+  useFormDatabase,
+  useSubmission,
+  useValidatedForm,
+} from '@/components/forms';
 import { FormPhotoField } from '@/components/records';
 import { saveItemNote } from '@/db/commands/audits';
 import { getChecklistItem, type ChecklistItem } from '@/db/queries/audits';

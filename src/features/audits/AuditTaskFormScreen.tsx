@@ -6,7 +6,8 @@ import {
   FormDateField,
   FormScreen,
   FormTextField,
-  useFormDatabase, useSubmission,
+  useFormDatabase,
+  useSubmission,
   useValidatedForm,
 } from '@/components/forms';
 import { FormTargetPicker } from '@/components/records';

@@ -37,6 +37,8 @@ export function Screen({
         )}
         <Text
           role="heading"
+          // The header does not scroll, so a very long name must leave room for the screen.
+          numberOfLines={3}
           variant={isTab ? 'title' : 'heading'}
           className={`flex-1 ${isTab ? '' : 'text-center'}`}
         >

@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string>({
             className="max-w-full grow p-1 active:opacity-70"
           >
             <View
-              className={`min-h-10 justify-center rounded-[20px] border px-2 ${isSelected ? 'border-border bg-raised' : 'border-transparent bg-input'}`}
+              className={`min-h-10 justify-center rounded-[20px] border px-1 ${isSelected ? 'border-border bg-raised' : 'border-transparent bg-input'}`}
             >
               <Text
                 variant={isSelected ? 'label' : 'caption'}

@@ -7,6 +7,9 @@ import { allowLineBreaks } from '@/i18n/lineBreaks';
 
 import { Text } from './Text';
 
+/** A longer figure takes the next size down, so that it does not break between digits. */
+const MAX_LARGE_VALUE_LENGTH = 14;
+
 export interface SummaryCardProps extends PropsWithChildren {
   label: string;
   value: string;
@@ -26,6 +29,9 @@ export function SummaryCard({
   children,
 }: SummaryCardProps): ReactNode {
   const { colors } = useTheme();
+  const [largeVariant, smallVariant] = trailing
+    ? (['title', 'heading'] as const)
+    : (['display', 'title'] as const);
   return (
     <LinearGradient
       colors={[colors.gradientStart, colors.gradientEnd]}
@@ -38,7 +44,10 @@ export function SummaryCard({
           <Text variant="caption" color="onDark">
             {label}
           </Text>
-          <Text variant={trailing ? 'title' : 'display'} color="onDark">
+          <Text
+            variant={value.length > MAX_LARGE_VALUE_LENGTH ? smallVariant : largeVariant}
+            color="onDark"
+          >
             {allowLineBreaks(value)}
           </Text>
           {Boolean(caption) && (

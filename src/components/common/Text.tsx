@@ -20,7 +20,7 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
       {...props}
       // Unlike View, the native Text ignores `aria-live`.
       accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
-      style={[getTypography(variant, text), { color: colors[color] }, style]}
+      style={[getTypography(variant, text), { color: colors[color], minWidth: 0 }, style]}
     />
   );
 }

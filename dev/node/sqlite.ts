@@ -3,6 +3,21 @@ import path from 'node:path';
 import Database from 'libsql';
 
 import type { SqliteService, SqlValue } from '@/services/sqlite';
+import { createCachedExecutor, type PreparedStatement } from '@/services/statementCache';
+
+function prepareStatement(database: Database.Database, source: string): PreparedStatement {
+  const statement = database.prepare(source);
+  const returnsRows = statement.columns().length > 0;
+  return {
+    async execute(params) {
+      if (returnsRows) return statement.raw().all(params) as SqlValue[][];
+      statement.run(params);
+      return [];
+    },
+    // libsql finalizes a statement when it is garbage collected.
+    finalize: async () => undefined,
+  };
+}
 
 /**
  * Real SQLite for Node, in memory unless `directory` is given. A closed database keeps its
@@ -16,12 +31,7 @@ export function createNodeSqlite(directory?: string): SqliteService {
         databases.get(name) ?? new Database(directory ? path.join(directory, name) : ':memory:');
       databases.set(name, database);
       return {
-        async execute(source, params = []) {
-          const statement = database.prepare(source);
-          if (statement.columns().length > 0) return statement.raw().all(params) as SqlValue[][];
-          statement.run(params);
-          return [];
-        },
+        execute: createCachedExecutor(async (source) => prepareStatement(database, source)),
         close: async () => undefined,
       };
     },

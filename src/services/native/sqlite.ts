@@ -1,20 +1,27 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqliteService, SqlValue } from '../sqlite';
+import { createCachedExecutor, type PreparedStatement } from '../statementCache';
+
+async function prepareStatement(
+  database: SQLiteDatabase,
+  source: string,
+): Promise<PreparedStatement> {
+  const statement = await database.prepareAsync(source);
+  return {
+    async execute(params) {
+      const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
+      return result.getAllAsync();
+    },
+    finalize: () => statement.finalizeAsync(),
+  };
+}
 
 export const sqlite: SqliteService = {
   async openDatabase(name) {
-    const database = await openDatabaseAsync(name);
+    const database = await openDatabaseAsync(name, { finalizeUnusedStatementsBeforeClosing: true });
     return {
-      async execute(source, params = []) {
-        const statement = await database.prepareAsync(source);
-        try {
-          const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
-          return await result.getAllAsync();
-        } finally {
-          await statement.finalizeAsync();
-        }
-      },
+      execute: createCachedExecutor((source) => prepareStatement(database, source)),
       close: () => database.closeAsync(),
     };
   },

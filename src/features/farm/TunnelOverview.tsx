@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ListRow, ProgressRing, SummaryCard } from '@/components/common';
-import { CropPicture } from '@/components/drawings';
+import { Banner, ProgressRing, SummaryCard } from '@/components/common';
 import type { TunnelSummary } from '@/db/queries/tunnels';
 import { countEmptyBags } from '@/domain/bagGrid';
 import { SafetyBanners } from '@/features/safety';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinParts } from '@/i18n/formatters';
 
-import { describeDimensions, describeGrowth, describeOccupancy } from './descriptions';
+import { describeDimensions, describeOccupancy } from './descriptions';
+import { TunnelBatchRow } from './TunnelBatchRow';
 import { TunnelShortcuts } from './TunnelShortcuts';
 
 /** The part of the tunnel screen above its rows. */
@@ -19,7 +18,6 @@ export function TunnelOverview({ tunnel }: { tunnel: TunnelSummary }): ReactNode
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const formatters = useFormatters();
-  const today = useToday();
   const { id: tunnelId, bagCount, plantedBagCount, plantCount, needCareCount } = tunnel;
   const plantedRatio = plantedBagCount / bagCount;
   const emptyBagCount = countEmptyBags(tunnel);
@@ -55,16 +53,7 @@ export function TunnelOverview({ tunnel }: { tunnel: TunnelSummary }): ReactNode
       />
       <TunnelShortcuts tunnelId={tunnelId} />
       {tunnel.batches.map((batch) => (
-        <ListRow
-          key={batch.id}
-          leading={<CropPicture illustration={batch.illustration} />}
-          title={batch.name ?? t('common.batch')}
-          subtitle={joinParts(
-            t('common.plantCount', { count: batch.plantCount }),
-            describeGrowth(t, batch, today)?.text,
-          )}
-          onPress={() => navigation.navigate('Batch', { batchId: batch.id })}
-        />
+        <TunnelBatchRow key={batch.id} batch={batch} />
       ))}
       {emptyBagCount > 0 && (
         <Banner

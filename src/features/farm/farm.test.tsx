@@ -56,3 +56,10 @@ test('a row opens selected in the grid', async () => {
   await pressButton('Row 2');
   expect(await screen.findByText('4 plants in row 2')).toBeOnTheScreen();
 });
+
+test('a tunnel marks a planted batch that is not active yet', async () => {
+  const { tunnelId, batchId } = await phone.write(buildPlantedTunnel, { name: 'T9' });
+  await phone.write((transaction) => transaction.update('batch', batchId, { status: 'planning' }));
+  await renderApp(phone, { route: 'Tunnel', params: { tunnelId } });
+  expect(await screen.findByText('Not active yet')).toBeOnTheScreen();
+});

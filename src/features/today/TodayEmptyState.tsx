@@ -6,10 +6,13 @@ import { useOwnerAction } from '@/components/records';
 import type { TodayOverview } from '@/db/queries/tasks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
+import { useIsFirstPull } from './useIsFirstPull';
+
 /** Stands in for the task list while no task is due. */
 export function TodayEmptyState({ overview }: { overview: TodayOverview }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isFirstPull = useIsFirstPull();
   const addTunnelAction = useOwnerAction({
     label: t('common.addTunnel'),
     onPress: () => navigation.navigate('TunnelForm'),
@@ -19,6 +22,8 @@ export function TodayEmptyState({ overview }: { overview: TodayOverview }): Reac
     onPress: () => navigation.navigate('TaskForm'),
   });
 
+  if (overview.isFarmEmpty && isFirstPull)
+    return <EmptyState scene="tunnel" title={t('today.downloading')} />;
   if (overview.isFarmEmpty) {
     return (
       <EmptyState

@@ -12,6 +12,7 @@ import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePageLimit } from '@/hooks/usePageLimit';
 
+import { AddRowsBanner } from './AddRowsBanner';
 import { TodayEmptyState } from './TodayEmptyState';
 import { TodayHeader } from './TodayHeader';
 import { TodaySummary } from './TodaySummary';
@@ -38,6 +39,7 @@ export function TodayScreen(): ReactNode {
               <>
                 {!overview.isFarmEmpty && <TodaySummary overview={overview} />}
                 <Slot name="todayBanners" />
+                <AddRowsBanner />
                 {!overview.isFarmEmpty && (
                   <View className="-mb-3 -mt-1">
                     <Section title={t('today.tasks')} action={calendarAction} />

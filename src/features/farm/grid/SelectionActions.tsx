@@ -27,7 +27,7 @@ function ActionRow({
   others: Required<Action>[];
 }): ReactNode {
   return (
-    <View className="flex-row flex-wrap items-center justify-center gap-2">
+    <View className="flex-row flex-wrap-reverse items-center justify-center gap-2">
       <Button {...primary} className="max-w-full grow" />
       <View className="flex-row gap-2">
         {others.map((action) => (

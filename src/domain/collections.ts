@@ -25,3 +25,8 @@ export function indexById<Item extends { id: string }>(items: readonly Item[]): 
 export function createRange(start: number, count: number): number[] {
   return Array.from({ length: count }, (_, offset) => start + offset);
 }
+
+/** Returns `items` without `item` if they hold it, and otherwise with it at the end. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,7 @@ import {
   type FieldProps,
   type PickerOption,
 } from '../common';
+import { useCreatedOption } from './useCreatedOption';
 
 export interface RecordPickerProps extends FieldProps {
   options: readonly PickerOption[];
@@ -42,25 +43,17 @@ export function RecordPicker({
 }: RecordPickerProps & TypedPickerProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const idsBeforeCreationRef = useRef<Set<string> | null>(null);
 
   function selectRecord(id: string | null): void {
-    idsBeforeCreationRef.current = null;
     onChange(id);
     onPicked?.(id);
   }
 
+  const watchForCreatedOption = useCreatedOption(options, selectRecord);
   function startCreation(): void {
-    idsBeforeCreationRef.current = new Set(options.map((option) => option.value));
+    watchForCreatedOption();
     if (createAction) createAction.onPress();
   }
-
-  const selectCreatedRecord = useEffectEvent(selectRecord);
-  useEffect(() => {
-    const knownIds = idsBeforeCreationRef.current;
-    const created = knownIds && options.find((option) => !knownIds.has(option.value));
-    if (created) selectCreatedRecord(created.value);
-  }, [options]);
 
   const selectedLabel = options.find((option) => option.value === value)?.label ?? fallbackLabel;
   return (

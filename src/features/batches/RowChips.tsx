@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Chip, Field } from '@/components/common';
 import { listRowVacancies } from '@/db/queries/bagSelection';
 import { formatRowCode } from '@/domain/codes';
+import { toggleItem } from '@/domain/collections';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 import type { BagSelectionValues } from './bagSelectionForm';
@@ -19,7 +20,7 @@ export function RowChips({ tunnelId }: { tunnelId: string }): ReactNode {
   } = useController<BagSelectionValues, 'rowIds'>({ name: 'rowIds' });
 
   function toggleRow(rowId: string): void {
-    onChange(rowIds.includes(rowId) ? rowIds.filter((id) => id !== rowId) : [...rowIds, rowId]);
+    onChange(toggleItem(rowIds, rowId));
   }
 
   return (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Chip, ChipGroup, Field } from '@/components/common';
 import type { Row } from '@/db/schema';
 import { formatRowCode } from '@/domain/codes';
-import { createRange } from '@/domain/collections';
+import { createRange, toggleItem } from '@/domain/collections';
 import { countPrintParts, MAX_LABELS_PER_PRINT } from '@/domain/labels';
 
 interface RowsFieldProps {
@@ -18,8 +18,7 @@ interface RowsFieldProps {
 export function RowsField({ rows, rowIds, onChange }: RowsFieldProps): ReactNode {
   const { t } = useTranslation();
   if (rows.length < 2) return null;
-  const toggleRow = (rowId: string): void =>
-    onChange(rowIds.includes(rowId) ? rowIds.filter((id) => id !== rowId) : [...rowIds, rowId]);
+  const toggleRow = (rowId: string): void => onChange(toggleItem(rowIds, rowId));
   return (
     <Field label={t('labels.rowsToPrint')}>
       <View className="flex-row flex-wrap gap-2">

@@ -10,6 +10,7 @@ import {
   useBoundField,
   type BoundField,
 } from '@/components/forms';
+import { toggleItem } from '@/domain/collections';
 import { ISO_WEEKDAYS } from '@/domain/recurrence';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Weekdays } from '@/types/records';
@@ -24,10 +25,7 @@ function WeekdaysField(): ReactNode {
     control,
     name: 'weekdays',
   });
-  const toggleWeekday = (weekday: number): void =>
-    onChange(
-      value.includes(weekday) ? value.filter((day) => day !== weekday) : [...value, weekday].sort(),
-    );
+  const toggleWeekday = (weekday: number): void => onChange(toggleItem(value, weekday).sort());
   return (
     <Field label={t('tasks.form.weekdays')} error={error}>
       <View className="flex-row flex-wrap gap-2">

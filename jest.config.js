@@ -25,6 +25,7 @@ const sharedOptions = {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: Math.min(6, require('node:os').availableParallelism()),
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

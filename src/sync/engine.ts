@@ -8,7 +8,7 @@ import { pullPage } from './pull';
 import { pushPage } from './push';
 
 const MAX_PUSH_PAGE_SIZE = 1000;
-export const MAX_PULL_PAGE_SIZE = 4000;
+export const MAX_PULL_PAGE_SIZE = 1000;
 
 /** Exchanges records with the server. A failed sync rejects and leaves the queue as it was. */
 export class SyncEngine {

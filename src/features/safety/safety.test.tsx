@@ -29,6 +29,20 @@ test('Today shows No entry before Do not harvest', async () => {
   expect(titles).toEqual(['No entry: T1', 'Do not harvest: Red pepper']);
 });
 
+test('four closed tunnels share one banner that names each', async () => {
+  for (const name of ['T2', 'T3', 'T4']) {
+    const { tunnelId } = await phone.write(buildPlantedTunnel, { name });
+    await phone.write(buildSpray, {
+      targetType: 'tunnel',
+      targetId: tunnelId,
+      reiHours: 4,
+      phiDays: 0,
+    });
+  }
+  await renderApp(phone);
+  expect(await screen.findByText(/^No entry: (T\d, ){3}T\d$/)).toBeOnTheScreen();
+});
+
 test('No entry clears by itself', async () => {
   const device = await renderApp(phone);
   await screen.findByText('Until today, 11:20 AM');

@@ -30,7 +30,9 @@ export function TodayHeader(): ReactNode {
           />
         </View>
         <View className="flex-1">
-          <Text variant="heading">{farmName}</Text>
+          <Text variant="heading" numberOfLines={3}>
+            {farmName}
+          </Text>
           <Text variant="caption" color="muted">
             {sync.text}
           </Text>

@@ -7,7 +7,7 @@ import { buildGridLines, type GridBag, type GridRow } from '@/domain/bagGrid';
 
 import { BagLine } from './BagLine';
 import type { GridColoring } from './gridColoring';
-import { END_PADDING, NUMBER_COLUMN_WIDTH } from './gridGeometry';
+import { END_PADDING, LINE_HEIGHT, NUMBER_COLUMN_WIDTH } from './gridGeometry';
 import { RowHeaders } from './RowHeaders';
 import type { BagSelection } from './useBagSelection';
 import { useColumnScroll } from './useColumnScroll';
@@ -59,6 +59,7 @@ export function BagGrid({
         <RowHeaders columns={columns} selection={selection} />
         <FlashList
           data={lines}
+          drawDistance={2 * LINE_HEIGHT}
           keyExtractor={(line) => String(line.position)}
           renderItem={({ item: line }) => (
             <BagLine

@@ -5,7 +5,7 @@ export const END_PADDING = 10;
 
 const MIN_COLUMN_WIDTH = 50;
 const MAX_COLUMN_WIDTH = 84;
-const OVERSCAN_COLUMN_COUNT = 3;
+const OVERSCAN_COLUMN_COUNT = 2;
 
 /** Fits all columns on the screen where that leaves each one large enough to tap. */
 export function calculateColumnWidth(screenWidth: number, columnCount: number): number {

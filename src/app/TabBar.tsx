@@ -1,12 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon, Text } from '@/components/common';
 import type { Tab } from '@/components/extensions';
 
 import { QuickLogButton } from './QuickLogButton';
+
+/** The width that the Tamil labels need at normal size. They are single words and cannot wrap. */
+const MIN_BAR_WIDTH = 320;
 
 export function TabBar({
   state,
@@ -15,6 +18,7 @@ export function TabBar({
   tabs,
 }: BottomTabBarProps & { tabs: Tab[] }): ReactNode {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const middleIndex = Math.ceil(tabs.length / 2);
 
   function renderTab({ name, labelKey, icon }: Tab): ReactNode {
@@ -32,6 +36,7 @@ export function TabBar({
         <Text
           variant={isSelected ? 'smallLabel' : 'small'}
           color={color}
+          maxFontSizeMultiplier={Math.max(1, width / MIN_BAR_WIDTH)}
           className="max-w-full text-center"
         >
           {t(labelKey)}

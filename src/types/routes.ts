@@ -4,7 +4,6 @@ import type { ApplicationsRoutes } from './features/applications';
 import type { AuditsRoutes } from './features/audits';
 import type { AuthRoutes } from './features/auth';
 import type { BatchesRoutes } from './features/batches';
-import type { CalendarRoutes } from './features/calendar';
 import type { CropsRoutes } from './features/crops';
 import type { DataExportRoutes } from './features/dataExport';
 import type { ExpensesRoutes } from './features/expenses';
@@ -19,8 +18,6 @@ import type { NurseryRoutes } from './features/nursery';
 import type { OnboardingRoutes } from './features/onboarding';
 import type { PlantsRoutes } from './features/plants';
 import type { RegistersRoutes } from './features/registers';
-import type { RemindersRoutes } from './features/reminders';
-import type { SafetyRoutes } from './features/safety';
 import type { SalesRoutes } from './features/sales';
 import type { SearchRoutes } from './features/search';
 import type { SeasonsRoutes } from './features/seasons';
@@ -40,7 +37,6 @@ export type RouteParams = { Tabs: { screen: TabName } | undefined } & AccountRou
   AuditsRoutes &
   AuthRoutes &
   BatchesRoutes &
-  CalendarRoutes &
   CropsRoutes &
   DataExportRoutes &
   ExpensesRoutes &
@@ -55,8 +51,6 @@ export type RouteParams = { Tabs: { screen: TabName } | undefined } & AccountRou
   OnboardingRoutes &
   PlantsRoutes &
   RegistersRoutes &
-  RemindersRoutes &
-  SafetyRoutes &
   SalesRoutes &
   SearchRoutes &
   SeasonsRoutes &

@@ -3,5 +3,3 @@ export type AccountRoutes = {
   ChangePassword: undefined;
   DeleteAccount: undefined;
 };
-
-export type AccountErrorCode = never;

@@ -2,5 +2,3 @@ export type AnalyticsRoutes = {
   Analytics: undefined;
   BatchProfit: { batchId: string };
 };
-
-export type AnalyticsErrorCode = never;

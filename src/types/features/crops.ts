@@ -4,5 +4,3 @@ export type CropsRoutes = {
   CropCatalog: undefined;
   CropForm: { cropId?: string } | undefined;
 };
-
-export type CropsErrorCode = never;

@@ -1,3 +1,1 @@
 export type DataExportRoutes = { DataExport: undefined };
-
-export type DataExportErrorCode = never;

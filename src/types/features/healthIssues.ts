@@ -3,5 +3,3 @@ export type HealthIssuesRoutes = {
   HealthIssue: { reportId: string };
   HealthIssueForm: { plantIds: string[] } | { reportId: string };
 };
-
-export type HealthIssuesErrorCode = never;

@@ -2,5 +2,3 @@ export type LabelsRoutes = {
   Scan: undefined;
   Labels: { tunnelId: string; bagIds?: string[] };
 };
-
-export type LabelsErrorCode = never;

@@ -1,5 +1,3 @@
 export type OnboardingRoutes = {
   Onboarding: undefined;
 };
-
-export type OnboardingErrorCode = never;

@@ -6,5 +6,3 @@ export type RegistersRoutes = {
   Registers: undefined;
   RegisterLines: { type: RegisterType; range?: { startDate: CalendarDate; endDate: CalendarDate } };
 };
-
-export type RegistersErrorCode = never;

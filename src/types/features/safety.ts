@@ -1,3 +1,1 @@
-export type SafetyRoutes = Record<never, never>;
-
 export type SafetyErrorCode = 'safety.errors.needsOverride';

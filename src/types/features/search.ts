@@ -1,5 +1,3 @@
 export type SearchRoutes = {
   Search: undefined;
 };
-
-export type SearchErrorCode = never;

@@ -2,5 +2,3 @@ export type SettingsRoutes = {
   Settings: undefined;
   FarmForm: undefined;
 };
-
-export type SettingsErrorCode = never;

@@ -10,5 +10,3 @@ export type SyncReviewRoutes = {
   Conflict: { versionId: string };
   ReviewHistory: undefined;
 };
-
-export type SyncReviewErrorCode = never;

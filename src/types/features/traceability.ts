@@ -2,5 +2,3 @@ export type TraceabilityRoutes = {
   Trace: { pickingId: string };
   LotTrace: { lotId: string };
 };
-
-export type TraceabilityErrorCode = never;

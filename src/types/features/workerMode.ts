@@ -3,5 +3,3 @@ export type WorkerModeRoutes = {
   ChoosePin: undefined;
   ResetPin: undefined;
 };
-
-export type WorkerModeErrorCode = never;

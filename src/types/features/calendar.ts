@@ -1,3 +1,0 @@
-export type CalendarRoutes = Record<never, never>;
-
-export type CalendarErrorCode = never;

@@ -1,3 +1,0 @@
-export type RemindersRoutes = Record<never, never>;
-
-export type RemindersErrorCode = never;
